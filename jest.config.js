@@ -1,0 +1,43 @@
+const common = {
+  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/dev/dist'],
+  // These packages ship ES modules or JSX.
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@formatjs|@dr.pogodin|toggle-switch-react-native|d3-random|fast-png|iobuffer|three))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+/** Tests of code that differs between the platforms, or that drive the whole app. */
+const bothPlatformPatterns = [
+  '<rootDir>/src/acceptance/**/*.test.tsx',
+  '<rootDir>/src/services/device/**/*.test.ts',
+  '<rootDir>/modules/*/src/**/*.test.ts',
+];
+
+function createPlatformProject(platform, testMatch) {
+  return {
+    ...common,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/setupJest.ts'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...common,
+      displayName: 'logic',
+      testEnvironment: 'node',
+      // Global lookups are slow in Jest's sandbox, and the numerics call Math in inner loops.
+      sandboxInjectedGlobals: ['Math'],
+      testMatch: ['**/*.test.ts', ...bothPlatformPatterns.map((pattern) => `!${pattern}`)],
+    },
+    createPlatformProject('ios', ['**/*.test.tsx', ...bothPlatformPatterns]),
+    createPlatformProject('android', bothPlatformPatterns),
+  ],
+};

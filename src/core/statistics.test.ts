@@ -1,0 +1,13 @@
+import { computeMedian, computeQuantile } from './statistics';
+
+test('the median of an even count is the mean of the middle two values', () => {
+  expect(computeMedian([10, 2, 4, 1])).toBe(3);
+});
+
+test('a quantile among infinite values is infinite', () => {
+  expect(computeQuantile([1, Infinity, Infinity], 0.9)).toBe(Infinity);
+});
+
+test('a quantile of no values is NaN', () => {
+  expect(computeQuantile([], 0.5)).toBeNaN();
+});
