@@ -3,7 +3,9 @@ import type { Random } from './random';
 import { DEPTH_HEIGHT, DEPTH_WIDTH, SENSOR_ERRORS } from './sensorModel';
 
 const { lengthPx, timeConstantS } = SENSOR_ERRORS.correlatedNoise;
-/** The Gaussian kernel is cut at this many standard deviations. */
+/** Under a Gaussian kernel of this standard deviation, the correlation is 1/e at `lengthPx`. */
+const KERNEL_SD_PX = lengthPx / 2;
+/** The kernel is cut at this many standard deviations. */
 const KERNEL_RADIUS = 3;
 const TAP_COUNT = 2 * KERNEL_RADIUS;
 
@@ -15,7 +17,7 @@ interface Kernel {
 
 function createKernels(sizePx: number, stridePx: number): Kernel[] {
   return Array.from({ length: sizePx / stridePx + 1 }, (_, nodeIndex) => {
-    const position = (nodeIndex * stridePx) / lengthPx;
+    const position = (nodeIndex * stridePx) / KERNEL_SD_PX;
     const weights = Array.from({ length: TAP_COUNT }, (_, tap) =>
       Math.exp(-0.5 * (tap - KERNEL_RADIUS + 1 - (position % 1)) ** 2)
     );
@@ -33,9 +35,9 @@ function applyKernel(kernel: Kernel, values: Float64Array, offset: number, strid
 }
 
 /**
- * Noise of unit variance that is correlated across the image and in time: white noise under a
- * Gaussian kernel whose standard deviation is `lengthPx`. The returned function gives it row by row
- * at every `stridePx`-th pixel, the far edges included, in an array that it reuses.
+ * Noise of unit variance that is correlated across the image and in time. The returned function
+ * gives it row by row at every `stridePx`-th pixel, the far edges included, in an array that it
+ * reuses.
  */
 export function createCorrelatedNoise(
   stridePx: number,
@@ -44,8 +46,8 @@ export function createCorrelatedNoise(
   const columnKernels = createKernels(DEPTH_WIDTH, stridePx);
   const rowKernels = createKernels(DEPTH_HEIGHT, stridePx);
   const columnCount = columnKernels.length;
-  const knotColumnCount = Math.floor(DEPTH_WIDTH / lengthPx) + TAP_COUNT;
-  const knotRowCount = Math.floor(DEPTH_HEIGHT / lengthPx) + TAP_COUNT;
+  const knotColumnCount = Math.floor(DEPTH_WIDTH / KERNEL_SD_PX) + TAP_COUNT;
+  const knotRowCount = Math.floor(DEPTH_HEIGHT / KERNEL_SD_PX) + TAP_COUNT;
   const advanceKnots = createGaussMarkovProcesses(
     knotColumnCount * knotRowCount,
     { sd: 1, timeConstantS },

@@ -24,6 +24,10 @@ const RAYCAST_ITERATION_COUNT = 2;
 /** Each row of pixels reads this table at a random offset, which is faster than drawing values. */
 const PIXEL_NOISE_TABLE_LENGTH = 8192;
 
+function getCameraHeightM(green: Green, pose: Pose): number {
+  return pose[13] - green.getHeight(pose[12], pose[14]);
+}
+
 /** Fills `inverseDepths` at the lattice nodes, including the correlated noise and the bias. */
 function castLatticeRays(
   green: Green,
@@ -37,7 +41,7 @@ function castLatticeRays(
   const headingLength = Math.hypot(pose[8], pose[10]);
   const rightX = -pose[10] / headingLength;
   const rightZ = pose[8] / headingLength;
-  const cameraHeightM = cameraY - green.getHeight(cameraX, cameraZ);
+  const cameraHeightM = getCameraHeightM(green, pose);
 
   for (let row = 0; row < ROW_COUNT; row++) {
     const imageY = (row * STRIDE_PX - cy) / fy;
@@ -69,10 +73,12 @@ function castLatticeRays(
   }
 }
 
+/** `pixelNoiseM` holds height errors, which scale the depth by their share of `cameraHeightM`. */
 function interpolateRow(
   inverseDepths: Float64Array,
   pixelRow: number,
   pixelNoiseM: Float32Array,
+  cameraHeightM: number,
   depthsM: Float32Array
 ): void {
   const upperOffset = Math.floor(pixelRow / STRIDE_PX) * COLUMN_COUNT;
@@ -90,7 +96,8 @@ function interpolateRow(
       const inverseDepth = left + step * increment;
       const pixelColumn = (column - 1) * STRIDE_PX + step;
       if (inverseDepth > 1 / MAX_DEPTH_M) {
-        depthsM[rowOffset + pixelColumn] = 1 / inverseDepth + pixelNoiseM[pixelColumn];
+        const relativeError = pixelNoiseM[pixelColumn] / cameraHeightM;
+        depthsM[rowOffset + pixelColumn] = (1 + relativeError) / inverseDepth;
       }
     }
     left = right;
@@ -110,10 +117,11 @@ export function createGroundDepthRenderer(
   );
   return (pose, timeS) => {
     castLatticeRays(green, pose, bias, advanceNoise(timeS), inverseDepths);
+    const cameraHeightM = getCameraHeightM(green, pose);
     const depthsM = new Float32Array(DEPTH_WIDTH * DEPTH_HEIGHT);
     for (let row = 0; row < DEPTH_HEIGHT; row++) {
       const offset = Math.floor(random.drawUniform(0, PIXEL_NOISE_TABLE_LENGTH - DEPTH_WIDTH));
-      interpolateRow(inverseDepths, row, pixelNoiseTableM.subarray(offset), depthsM);
+      interpolateRow(inverseDepths, row, pixelNoiseTableM.subarray(offset), cameraHeightM, depthsM);
     }
     return depthsM;
   };
