@@ -8,6 +8,8 @@ export interface Detection {
   readonly kind: MarkerKind;
   /** The ball's contact point or the hole's centre. */
   readonly position: Vector3;
+  /** Horizontal standard deviation of `position`. Only a detection with one refines a marker. */
+  readonly positionSdM?: number;
   /** 0 to 1. */
   readonly confidence: number;
   /** Only such detections count toward placing a marker. */
