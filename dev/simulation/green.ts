@@ -1,17 +1,11 @@
 import { createRandom, type Random } from './random';
 
 import type { GroundPoint } from '~/core/geometry/types';
+import type { GroundBounds } from '~/core/terrain/grid';
 
 /** The true ground. It has a height everywhere, also beyond the putting surface. */
 export interface Green {
   getHeight(x: number, z: number): number;
-}
-
-export interface GroundBounds {
-  readonly minX: number;
-  readonly maxX: number;
-  readonly minZ: number;
-  readonly maxZ: number;
 }
 
 /** A green whose putting surface has an outline. */
