@@ -1,0 +1,32 @@
+import type { PuttFrame } from '../geometry/ground';
+import type { GroundPoint } from '../geometry/types';
+
+export interface Launch {
+  /** Lateral offset of the aim line at the hole, negative to the left. */
+  readonly aimOffsetCm: number;
+  readonly speedMps: number;
+}
+
+/** A heading is the angle from the straight line to the hole, positive to the right. */
+export function toDirection({ forward, right }: PuttFrame, headingRad: number): GroundPoint {
+  const cosine = Math.cos(headingRad);
+  const sine = Math.sin(headingRad);
+  return { x: cosine * forward.x + sine * right.x, z: cosine * forward.z + sine * right.z };
+}
+
+export function toHeadingRad({ forward, right }: PuttFrame, x: number, z: number): number {
+  return Math.atan2(x * right.x + z * right.z, x * forward.x + z * forward.z);
+}
+
+export function toAimOffsetCm(frame: PuttFrame, aimHeadingRad: number): number {
+  return 100 * frame.distanceM * Math.tan(aimHeadingRad);
+}
+
+export function toAimHeadingRad(frame: PuttFrame, aimOffsetCm: number): number {
+  return Math.atan(aimOffsetCm / (100 * frame.distanceM));
+}
+
+/** A roll is abandoned at this arc length: it has run away down a slope. */
+export function getMaxRollLengthM(frame: PuttFrame): number {
+  return 2 * frame.distanceM + 2;
+}
