@@ -1,0 +1,99 @@
+import { findCandidates, type Candidate } from './image/findCandidates';
+import { cropImage } from './image/pyramid';
+import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
+import { getUpAngleRad, locateObject, RADIUS_M } from './locateObject';
+import { MIN_PLACEMENT_CONFIDENCE } from './objectTracks';
+import type { Detection, MarkerKind } from './types';
+import type { ColorImage, SensorFrame } from '../sensor/types';
+import { clamp } from '../statistics';
+import type { Steps } from '../steps';
+import type { SensorCalibration } from '../terrain/calibration';
+
+/**
+ * 5°. A golfer who walks past an object at 0.6 m/s sweeps the crosshair over it at 11°/s or more,
+ * which leaves it near the crosshair for fewer than the five frames that place a marker.
+ */
+const CROSSHAIR_RADIUS_TAN = 0.0875;
+/** 6.5°. Objects just outside the crosshair are reported too, as targets for a manual mark. */
+const SEARCH_RADIUS_TAN = 0.114;
+/** The image stage looks at the turf around a cup. */
+const MARGIN_HOLE_RADII = 2.5;
+/** Nearer than this, a cup is larger than the search area. */
+const MIN_DEPTH_M = 0.4;
+/** A ball of a smaller radius cannot be told from a speck. */
+const MIN_BALL_RADIUS_PX = 2;
+/** Bounds the time per frame. */
+const MAX_SEED_COUNT = 3;
+/** A blob stands out most at the pyramid level on which it has this radius in cells. */
+const SEED_RADIUS_CELLS = 1.4;
+const UNKNOWN_RANGE_BIAS = { mean: -0.005, variance: 0.003 ** 2 };
+
+/** Finds the balls and holes around the crosshair, which is the centre of the colour image. */
+export function* detectObjects(
+  frame: SensorFrame,
+  calibration?: SensorCalibration
+): Steps<Detection[]> {
+  const rangeBias = calibration?.rangeBias ?? UNKNOWN_RANGE_BIAS;
+  const { color } = frame;
+  const pixelsPerM = color && measurePixelsPerM(frame, color);
+  if (!color || !pixelsPerM || pixelsPerM * RADIUS_M.ball < MIN_BALL_RADIUS_PX) {
+    return [];
+  }
+  const radiusPx = SEARCH_RADIUS_TAN * color.intrinsics.fx;
+  const window = cropCenter(color, radiusPx + MARGIN_HOLE_RADII * RADIUS_M.hole * pixelsPerM);
+  const { intrinsics } = window;
+  const area = { x: (window.width - 1) / 2, y: (window.height - 1) / 2, radiusPx };
+  const ballCellSize = selectCellSize(RADIUS_M.ball * pixelsPerM);
+  const candidates = yield* findCandidates(window, {
+    area,
+    // A foreshortened cup, or its liner alone, is one to two times as large as a ball.
+    cellSizes: { ball: [ballCellSize], hole: [ballCellSize, 2 * ballCellSize] },
+    maxSeedCount: MAX_SEED_COUNT,
+    upAngleRad: getUpAngleRad(frame.cameraToWorld),
+    isSizePlausible: (kind, ellipse) =>
+      locateObject(frame, intrinsics, rangeBias, kind, ellipse) !== null,
+  });
+
+  function getCrosshairOffset({ ellipse }: Candidate): number {
+    return Math.hypot(ellipse.x - area.x, ellipse.y - area.y) / intrinsics.fx;
+  }
+  const nearCandidates = candidates
+    .filter((candidate) => getCrosshairOffset(candidate) <= CROSSHAIR_RADIUS_TAN)
+    .sort((first, second) => getCrosshairOffset(first) - getCrosshairOffset(second));
+  return candidates.flatMap((candidate) => {
+    const { kind, ellipse, confidence } = candidate;
+    const location = locateObject(frame, intrinsics, rangeBias, kind, ellipse);
+    const isNearCrosshair = candidate === selectTarget(nearCandidates, kind);
+    return location ? [{ ...location, kind, confidence, isNearCrosshair }] : [];
+  });
+}
+
+/** Of several balls near the crosshair the golfer means the nearest, unless it is doubtful. */
+function selectTarget(nearestFirst: readonly Candidate[], kind: MarkerKind): Candidate | undefined {
+  const sameKind = nearestFirst.filter((candidate) => candidate.kind === kind);
+  return sameKind.find(({ confidence }) => confidence >= MIN_PLACEMENT_CONFIDENCE) ?? sameKind[0];
+}
+
+/** The image scale on the ground under the crosshair. Null when no ground is measured there. */
+function measurePixelsPerM(frame: SensorFrame, color: ColorImage): number | null {
+  const { width, height, intrinsics } = color;
+  const direction = getViewDirection(intrinsics, (width - 1) / 2, (height - 1) / 2);
+  const ground = measureLocalGround(frame, direction);
+  const ray = getWorldRay(frame.cameraToWorld, direction);
+  const depthM = ground && ray.y < 0 ? ground.dropM / -ray.y : 0;
+  return depthM >= MIN_DEPTH_M ? intrinsics.fx / depthM : null;
+}
+
+function cropCenter(color: ColorImage, halfSizePx: number): ColorImage {
+  const left = 2 * Math.floor(Math.max(0, color.width / 2 - halfSizePx) / 2);
+  const top = 2 * Math.floor(Math.max(0, color.height / 2 - halfSizePx) / 2);
+  const { intrinsics } = color;
+  return {
+    ...cropImage(color, left, top, color.width - 2 * left, color.height - 2 * top),
+    intrinsics: { ...intrinsics, cx: intrinsics.cx - left, cy: intrinsics.cy - top },
+  };
+}
+
+function selectCellSize(radiusPx: number): number {
+  return 2 ** clamp(Math.round(Math.log2(radiusPx / SEED_RADIUS_CELLS)), 1, 5);
+}
