@@ -1,0 +1,53 @@
+import { MeshBuilder } from './MeshBuilder';
+import { OUTLINE_COLOR, parseHexColor } from './color';
+import { overlayPalette } from './palette';
+import {
+  addRing,
+  createGlowProfile,
+  createOutlinedProfile,
+  createSoftProfile,
+  getLineWidthM,
+} from './strokes';
+import type { OverlayMesh } from './types';
+import type { Marker, Markers } from '../detection/types';
+import { getGroundDistanceM } from '../geometry/ground';
+import { drapePoints } from '../putt/drapePoints';
+import { MAX_DISTANCE_M } from '../putt/limits';
+import type { TerrainGrid } from '../terrain/types';
+
+const PLACED_PROFILE = createGlowProfile(parseHexColor(overlayPalette.line));
+const UNCERTAIN_PROFILE = createOutlinedProfile(parseHexColor(overlayPalette.uncertain));
+/** Separates a placed ring from the heatmap's cyan. */
+const SHADOW_PROFILE = createSoftProfile(OUTLINE_COLOR, 0.3);
+/** A hole without a ball is sized for this distance, about that at which it is detected. */
+const DEFAULT_VIEW_DISTANCE_M = 3;
+
+/** Rings around the ball and the hole. The hole's grows with its distance from the ball. */
+export function buildMarkersMesh(grid: TerrainGrid | null, { ball, hole }: Markers): OverlayMesh {
+  const builder = new MeshBuilder();
+  if (hole) {
+    const distanceM = ball
+      ? Math.min(getGroundDistanceM(ball.position, hole.position), MAX_DISTANCE_M)
+      : DEFAULT_VIEW_DISTANCE_M;
+    addMarker(builder, grid, hole, getLineWidthM(distanceM));
+  }
+  if (ball) {
+    addMarker(builder, grid, ball, getLineWidthM(0));
+  }
+  return builder.build();
+}
+
+function addMarker(
+  builder: MeshBuilder,
+  grid: TerrainGrid | null,
+  { position, isPlaced }: Marker,
+  unitM: number
+): void {
+  const [center] = grid ? drapePoints(grid, [position], position.y) : [position];
+  const radiusM = 3.2 * unitM;
+  const widthM = 0.5 * unitM;
+  if (isPlaced) {
+    addRing(builder, center, radiusM, 3 * widthM, SHADOW_PROFILE);
+  }
+  addRing(builder, center, radiusM, widthM, isPlaced ? PLACED_PROFILE : UNCERTAIN_PROFILE);
+}
