@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import ToggleSwitch from 'toggle-switch-react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+import { colors, spacing } from '~/theme';
+
+const ANIMATION_DURATION_MS = 160;
+
+interface ToggleProps {
+  readonly label: string;
+  readonly isOn: boolean;
+  readonly onChange: (isOn: boolean) => void;
+  readonly tone?: 'primary' | 'danger';
+  readonly isDisabled?: boolean;
+  /** Defaults to `label`. */
+  readonly accessibilityLabel?: string;
+}
+
+export function Toggle({
+  label,
+  isOn,
+  onChange,
+  tone = 'primary',
+  isDisabled,
+  accessibilityLabel = label,
+}: ToggleProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Touchable
+      role="switch"
+      aria-label={accessibilityLabel}
+      aria-checked={isOn}
+      disabled={isDisabled}
+      onPress={() => onChange(!isOn)}
+      style={[styles.row, isDisabled && styles.disabled]}>
+      {/* ToggleSwitch has no accessibility role, so it only draws and the row takes the press. */}
+      <View aria-hidden style={styles.switch}>
+        <ToggleSwitch
+          isOn={isOn}
+          disabled
+          onColor={tone === 'danger' ? colors.danger : colors.secondary}
+          offColor={colors.border}
+          circleColor={colors.text}
+          animationSpeed={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+          trackOnStyle={styles.track}
+          trackOffStyle={styles.track}
+        />
+      </View>
+      <AppText variant="label" style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  switch: { pointerEvents: 'none' },
+  track: { height: 26 },
+  label: { flexShrink: 1 },
+  disabled: { opacity: 0.5 },
+});

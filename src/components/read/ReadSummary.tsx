@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '~/atoms/AppText';
+import { Divider } from '~/atoms/Divider';
+import { Figure } from '~/atoms/Figure';
+import type { ReadResult } from '~/core/putt/types';
+import { fromDisplayValue, getDisplayStep } from '~/core/units/units';
+import { useFormat } from '~/hooks/useFormat';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
+import { spacing } from '~/theme';
+
+const GRID_ROWS = [
+  ['distance', 'effectiveDistance', 'break'],
+  ['frontBack', 'sideSlope', 'uncertainty'],
+] as const;
+/** The middle column holds the longest label and value. */
+const COLUMN_WEIGHTS = [1, 1.34, 0.8];
+
+/** The aim and pace, large, over the other values of a read. Screen readers get one summary. */
+export function ReadSummary({ result }: { readonly result: ReadResult }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isStacked = useHasLargeText();
+
+  // An uncertainty that rounds to zero would claim a perfect aim.
+  const minUncertaintyCm = fromDisplayValue(
+    getDisplayStep('offset', format.units),
+    'offset',
+    format.units
+  );
+  const values = {
+    aim: format.aim(result.aimOffsetCm),
+    aimWords: format.aimWords(result.aimOffsetCm),
+    pace: format.quantity(result.flatRollDistanceM, 'distance'),
+    distance: format.quantity(result.distanceM, 'distance'),
+    effectiveDistance: format.quantity(result.effectiveDistanceM, 'distance'),
+    break: format.quantity(result.breakCm, 'offset'),
+    frontBack: format.frontBack(result.frontBackSlopePct),
+    sideSlope: format.sideSlope(result.sideSlopePct),
+    uncertainty: `±${format.quantity(Math.max(result.aimUncertaintyCm, minUncertaintyCm), 'offset')}`,
+  };
+
+  return (
+    <View accessible aria-label={t('read.summary', values)} style={styles.summary}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <View style={styles.aim}>
+          <AppText variant="caption" color="muted">
+            {t('read.aim')}
+          </AppText>
+          <View style={styles.headline}>
+            <Figure variant="hero" text={values.aim} color="aim" unitColor="aim" />
+          </View>
+          <AppText variant="caption" color="muted">
+            {values.aimWords}
+          </AppText>
+        </View>
+        <View style={!isStacked && styles.pace}>
+          <AppText variant="caption" color="muted">
+            {t('read.pace')}
+          </AppText>
+          <View style={[styles.headline, styles.paceHeadline]}>
+            <Figure variant="figureLarge" text={values.pace} color="primary" />
+          </View>
+          <AppText variant="caption" color="muted" style={!isStacked && styles.paceCaption}>
+            {t('read.paceCaption')}
+          </AppText>
+        </View>
+      </View>
+      <Divider />
+      {GRID_ROWS.map((row) => (
+        <View key={row[0]} style={isStacked ? styles.stack : styles.row}>
+          {row.map((name, columnIndex) => (
+            <View key={name} style={!isStacked && { flex: COLUMN_WEIGHTS[columnIndex] }}>
+              <AppText variant="caption" color="muted">
+                {t(`read.${name}`)}
+              </AppText>
+              <Figure text={values[name]} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.xs },
+  stack: { gap: spacing.sm },
+  aim: { flexGrow: 1, flexShrink: 1 },
+  pace: { maxWidth: '44%', alignItems: 'flex-end' },
+  headline: { minHeight: 50, justifyContent: 'flex-end' },
+  // Puts the smaller figure on the aim's baseline.
+  paceHeadline: { paddingBottom: 3 },
+  paceCaption: { textAlign: 'right' },
+});

@@ -1,0 +1,6 @@
+import type { Language } from './languages';
+import en from './locales/en.json';
+
+export const translations: Partial<Record<Language, object>> = {
+  en,
+};
