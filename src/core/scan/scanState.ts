@@ -1,0 +1,63 @@
+import type { ScanProgress } from './scanProgress';
+import type { Marker, MarkerKind, Markers } from '../detection/types';
+import type { Vector3 } from '../geometry/types';
+import type { PuttRead, ReadOutcome } from '../putt/types';
+import type { TrackingState } from '../sensor/types';
+
+export type PlacedMarkers = Readonly<Record<MarkerKind, Marker>>;
+
+/** The answer to one press of Compute. More scanning and a new Stimp value refine it in place. */
+export interface Computation {
+  readonly id: number;
+  readonly markers: PlacedMarkers;
+  readonly outcome: ReadOutcome;
+  /** Where the aim line passes the hole. Null when there is no line. */
+  readonly aimPoint: Vector3 | null;
+  /** True once the read is saved or submitted: more scanning no longer changes it. */
+  readonly isFrozen: boolean;
+  /** False once the scan was reset: the numbers hold, but the line has no place on the grass. */
+  readonly isAnchored: boolean;
+}
+
+export interface ScanState {
+  readonly tracking: TrackingState;
+  readonly markers: Markers;
+  /** The marker that the next tap places. */
+  readonly markingKind: MarkerKind | null;
+  readonly hasTapMissed: boolean;
+  /** Null before the first surface estimate. */
+  readonly progress: ScanProgress | null;
+  /** True when the hole marker was kept from an earlier putt. */
+  readonly isHoleReused: boolean;
+  /** True when tracking was interrupted between putts, so the world frame may have shifted. */
+  readonly needsHoleConfirmation: boolean;
+  readonly isComputing: boolean;
+  readonly computation: Computation | null;
+  /** The height range that the elevation heatmap spans. */
+  readonly elevationRangeM: number | null;
+}
+
+export const INITIAL_SCAN_STATE: ScanState = {
+  tracking: 'initializing',
+  markers: { ball: null, hole: null },
+  markingKind: null,
+  hasTapMissed: false,
+  progress: null,
+  isHoleReused: false,
+  needsHoleConfirmation: false,
+  isComputing: false,
+  computation: null,
+  elevationRangeM: null,
+};
+
+/** Null until both markers are placed. */
+export function getPlacedMarkers({ ball, hole }: Markers): PlacedMarkers | null {
+  return ball?.isPlaced && hole?.isPlaced ? { ball, hole } : null;
+}
+
+/** The read, while it can be drawn on the grass. */
+export function getAnchoredRead({ computation }: ScanState): PuttRead | null {
+  return computation?.isAnchored && computation.outcome.status === 'ok'
+    ? computation.outcome.read
+    : null;
+}

@@ -1,0 +1,117 @@
+import type { ArScene } from '../ArScene';
+import { runStepsCooperatively } from '../runStepsCooperatively';
+
+import type { Markers } from '~/core/detection/types';
+import { buildGuessPathMesh } from '~/core/overlay/buildGuessPathMesh';
+import { buildHeatmapMesh } from '~/core/overlay/buildHeatmapMesh';
+import { buildMarkersMesh } from '~/core/overlay/buildMarkersMesh';
+import { buildReadLayers } from '~/core/overlay/buildReadLayers';
+import { buildUnscannedCorridorMesh } from '~/core/overlay/buildUnscannedCorridorMesh';
+import type { HeatmapMode } from '~/core/overlay/types';
+import type { AimTrial, PuttRead } from '~/core/putt/types';
+import { getPlacedMarkers } from '~/core/scan/scanState';
+import type { SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
+
+export interface HeatmapOptions {
+  readonly mode: HeatmapMode;
+  readonly heatSensitivity: number;
+}
+
+/** Everything that is visible on the grass. A null member hides its layers. */
+export interface OverlayContent {
+  readonly surface: SurfaceEstimate | null;
+  readonly markers: Markers;
+  readonly isCorridorShown: boolean;
+  readonly heatmap: HeatmapOptions | null;
+  /** The grid that `read` was solved on. */
+  readonly readGrid: TerrainGrid | null;
+  readonly read: PuttRead | null;
+  readonly aimTrial: AimTrial | null;
+  readonly isBallAnimated: boolean;
+}
+
+export const EMPTY_OVERLAY_CONTENT: OverlayContent = {
+  surface: null,
+  markers: { ball: null, hole: null },
+  isCorridorShown: false,
+  heatmap: null,
+  readGrid: null,
+  read: null,
+  aimTrial: null,
+  isBallAnimated: false,
+};
+
+/** Builds the meshes for an `OverlayContent`, and uploads only the layers whose inputs changed. */
+export class OverlayPresenter {
+  private content = EMPTY_OVERLAY_CONTENT;
+  private isBuildingHeatmap = false;
+
+  constructor(
+    private readonly arScene: ArScene,
+    private readonly onElevationRange: (elevationRangeM: number) => void
+  ) {}
+
+  present(content: OverlayContent): void {
+    const previous = this.content;
+    this.content = content;
+    const hasChanged = (...keys: (keyof OverlayContent)[]): boolean =>
+      keys.some((key) => content[key] !== previous[key]);
+
+    if (hasChanged('surface', 'markers')) this.presentMarkers();
+    if (hasChanged('surface', 'markers', 'isCorridorShown')) this.presentCorridor();
+    if (hasChanged('read', 'aimTrial', 'isBallAnimated')) this.presentRead();
+    if (hasChanged('surface', 'heatmap')) this.presentHeatmap().catch(console.error);
+  }
+
+  private presentMarkers(): void {
+    const { surface, markers } = this.content;
+    const hasMarker = markers.ball !== null || markers.hole !== null;
+    const mesh = hasMarker ? buildMarkersMesh(surface?.grid ?? null, markers) : null;
+    this.arScene.setLayer('markers', mesh && { mesh });
+  }
+
+  private presentCorridor(): void {
+    const { surface, markers, isCorridorShown } = this.content;
+    const placed = isCorridorShown ? getPlacedMarkers(markers) : null;
+    const mesh =
+      surface &&
+      placed &&
+      buildUnscannedCorridorMesh(surface.grid, placed.ball.position, placed.hole.position);
+    this.arScene.setLayer('unscannedCorridor', mesh && { mesh });
+  }
+
+  private presentRead(): void {
+    const { readGrid, read, aimTrial, isBallAnimated } = this.content;
+    const layers = readGrid && read && buildReadLayers(readGrid, read);
+    const guessMesh = readGrid && read && aimTrial && buildGuessPathMesh(readGrid, aimTrial);
+    this.arScene.setLayer('margin', layers && layers.margin);
+    this.arScene.setLayer('read', layers && layers.read);
+    this.arScene.setLayer('rollingBall', layers && isBallAnimated ? layers.rollingBall : null);
+    this.arScene.setLayer('guessPath', guessMesh && { mesh: guessMesh });
+  }
+
+  /** One build runs at a time; content that arrives meanwhile is built next. */
+  private async presentHeatmap(): Promise<void> {
+    const { surface, heatmap } = this.content;
+    if (surface === null || heatmap === null) {
+      this.arScene.setLayer('heatmap', null);
+      return;
+    }
+    if (this.isBuildingHeatmap) {
+      return;
+    }
+    this.isBuildingHeatmap = true;
+    const { mesh, elevationRangeM } = await runStepsCooperatively(
+      buildHeatmapMesh({ grid: surface.grid, center: surface.cameraPosition, ...heatmap })
+    ).finally(() => {
+      this.isBuildingHeatmap = false;
+    });
+    if (this.content.surface !== null && this.content.heatmap === heatmap) {
+      this.arScene.setLayer('heatmap', { mesh });
+      this.onElevationRange(elevationRangeM);
+    }
+    if (this.content.surface !== surface || this.content.heatmap !== heatmap) {
+      await this.presentHeatmap();
+    }
+  }
+}
