@@ -1,0 +1,93 @@
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+
+import { AppText } from '~/atoms/AppText';
+import { Button } from '~/atoms/Button';
+import { Screen } from '~/components/Screen';
+import { ScreenHeader } from '~/components/ScreenHeader';
+import { GuessInput } from '~/components/guess/GuessInput';
+import { GuessSummary } from '~/components/guess/GuessSummary';
+import { NoticeList } from '~/components/hud/NoticeList';
+import { useScan } from '~/contexts/ScanContext';
+import { SCORE_DIMENSIONS } from '~/core/practice/scoreAttempt';
+import type { ReadValues } from '~/core/putt/types';
+import type { GuessForm } from '~/hooks/scan/useGuessForm';
+import { useBackButton } from '~/hooks/useBackButton';
+import { spacing } from '~/theme';
+
+/** Leaves room above the keyboard for the focused field's error message. */
+const KEYBOARD_CLEARANCE = 72;
+
+interface MyReadViewProps {
+  readonly form: GuessForm;
+  readonly onLookAgain: () => void;
+  readonly onSubmit: (guess: ReadValues) => void;
+}
+
+export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { controller } = useScan();
+  const inputsRef = useRef<(TextInput | null)[]>([]);
+  const resumeScanning = (): void => controller.resumeScanning();
+  useBackButton(resumeScanning);
+
+  function submit(): void {
+    if (form.guess === null) {
+      const invalidIndex = SCORE_DIMENSIONS.findIndex((dimension) => form.draft[dimension].error);
+      inputsRef.current[invalidIndex]?.focus();
+    } else {
+      Keyboard.dismiss();
+      onSubmit(form.guess);
+    }
+  }
+
+  const header = (
+    <ScreenHeader
+      title={t('myRead.title')}
+      onBack={resumeScanning}
+      action={
+        <Button
+          variant="text"
+          icon="eye-outline"
+          label={t('myRead.lookAgain')}
+          onPress={onLookAgain}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t('myRead.submit')} onPress={submit} />}
+      isScrollable={false}>
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        <AppText variant="caption" color="muted">
+          {t('myRead.hidden')}
+        </AppText>
+        {SCORE_DIMENSIONS.map((dimension, index) => (
+          <GuessInput
+            key={dimension}
+            inputRef={(input) => {
+              inputsRef.current[index] = input;
+            }}
+            dimension={dimension}
+            field={form.draft[dimension]}
+            onEdit={(edit) => form.edit(dimension, edit)}
+          />
+        ))}
+        {form.guess && <GuessSummary guess={form.guess} />}
+        <NoticeList />
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 10, paddingHorizontal: spacing.edge, paddingBottom: spacing.lg },
+});

@@ -1,0 +1,138 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '~/atoms/Button';
+import { IconButton } from '~/atoms/IconButton';
+import { Toggle } from '~/atoms/Toggle';
+import { CloseButton } from '~/components/hud/CloseButton';
+import { FollowUpChips } from '~/components/hud/FollowUpChips';
+import { HeatmapControls } from '~/components/hud/HeatmapControls';
+import { HudLayout } from '~/components/hud/HudLayout';
+import { HudPanel } from '~/components/hud/HudPanel';
+import { NoticeList } from '~/components/hud/NoticeList';
+import { RecordedClipSheet } from '~/components/hud/RecordedClipSheet';
+import { RecordingTimer } from '~/components/hud/RecordingTimer';
+import { ResultCard } from '~/components/hud/ResultCard';
+import { SaveButton } from '~/components/hud/SaveButton';
+import { StimpChip } from '~/components/hud/StimpChip';
+import { StimpControl } from '~/components/hud/StimpControl';
+import { useScan } from '~/contexts/ScanContext';
+import type { PuttRead } from '~/core/putt/types';
+import { getAnchoredRead } from '~/core/scan/scanState';
+import { useClipRecording } from '~/hooks/scan/useClipRecording';
+import type { HeatmapControl } from '~/hooks/scan/useHeatmap';
+import { useReadLabels } from '~/hooks/scan/useReadLabels';
+import type { ReadSession } from '~/hooks/scan/useReadSession';
+import { useBackButton } from '~/hooks/useBackButton';
+import { spacing } from '~/theme';
+
+/** One opens at a time, so that the line stays visible. */
+type Panel = 'stimp' | 'heatmap' | 'details';
+
+interface ResultViewProps {
+  readonly read: PuttRead;
+  readonly session: ReadSession;
+  readonly heatmap: HeatmapControl;
+  readonly onBack: () => void;
+  readonly onRescan: () => void;
+  readonly onNextPutt: () => void;
+}
+
+export function ResultView({
+  read,
+  session,
+  heatmap,
+  onBack,
+  onRescan,
+  onNextPutt,
+}: ResultViewProps): ReactNode {
+  const { t } = useTranslation();
+  const { mode, state } = useScan();
+  const [openPanel, setOpenPanel] = useState<Panel | null>(null);
+  const recording = useClipRecording(() => session.save());
+  const isAnchored = getAnchoredRead(state) !== null;
+  const isRecordingOn = recording.status !== 'idle';
+  useReadLabels(session.record?.attempt?.aimTrial ?? null);
+  useBackButton(openPanel === null ? onBack : () => setOpenPanel(null));
+
+  function togglePanel(panel: Panel): void {
+    setOpenPanel(openPanel === panel ? null : panel);
+  }
+
+  const topBar = (
+    <>
+      {mode === 'read' ? (
+        <CloseButton />
+      ) : (
+        <IconButton icon="chevron-left" variant="hud" label={t('common.back')} onPress={onBack} />
+      )}
+      {recording.status === 'recording' && <RecordingTimer />}
+      <View style={styles.spacer} />
+      <StimpChip
+        stimp={read.stimp}
+        isExpanded={openPanel === 'stimp'}
+        isDisabled={mode === 'practice'}
+        onPress={() => togglePanel('stimp')}
+      />
+      <IconButton
+        icon="layers-outline"
+        variant="hud"
+        color="primary"
+        label={t('scan.heatmap.title')}
+        isSelected={openPanel === 'heatmap'}
+        isDisabled={!isAnchored}
+        onPress={() => togglePanel('heatmap')}
+      />
+    </>
+  );
+
+  const actions = (
+    <View style={styles.actions}>
+      <Toggle
+        label={t('recording.record')}
+        tone="danger"
+        isOn={isRecordingOn}
+        isDisabled={!isAnchored && !isRecordingOn}
+        onChange={recording.setIsOn}
+      />
+      <Button
+        variant="secondary"
+        label={t('scan.rescan')}
+        onPress={onRescan}
+        style={styles.action}
+      />
+      <SaveButton session={session} style={styles.action} />
+    </View>
+  );
+
+  return (
+    <HudLayout topBar={topBar} notices={<NoticeList />}>
+      {openPanel === null && <FollowUpChips session={session} onNextPutt={onNextPutt} />}
+      {openPanel === 'stimp' && (
+        <HudPanel style={styles.settingsPanel}>
+          <StimpControl />
+        </HudPanel>
+      )}
+      {openPanel === 'heatmap' && (
+        <HudPanel style={styles.settingsPanel}>
+          <HeatmapControls heatmap={heatmap} />
+        </HudPanel>
+      )}
+      <ResultCard
+        result={read.result}
+        isExpanded={openPanel === 'details'}
+        onExpandedChange={(isExpanded) => setOpenPanel(isExpanded ? 'details' : null)}
+        actions={actions}
+      />
+      <RecordedClipSheet storedClip={recording.storedClip} onClose={recording.dismissClip} />
+    </HudLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  spacer: { flex: 1, pointerEvents: 'none' },
+  settingsPanel: { flexShrink: 0, paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  action: { flexGrow: 1, minHeight: 48 },
+});
