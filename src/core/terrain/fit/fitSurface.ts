@@ -1,0 +1,190 @@
+import { addScaled } from './conjugateGradient';
+import {
+  createErrorModel,
+  getCorrectedHeightM,
+  getKeyframeTerms,
+  getRandomTilt,
+  getTiltSd,
+  mapSourcesToTerms,
+} from './errorModel';
+import { solveJointSystem, type JointSystem } from './jointSystem';
+import { addKeyframe, addPatch, type KeyframeBlock } from './observations';
+import { assessKeyframe, getPatchWeights, getTiltScale, type KeyframeFit } from './residuals';
+import { factorCholesky } from './skyline';
+import { addSmoothnessPrior, measureRoughness } from './smoothness';
+import { collectNodes, SurfaceSystem } from './SurfaceSystem';
+import type { SensorCalibration } from '../calibration';
+import type { Keyframe } from '../frames/keyframe';
+import { mergePatch, type PatchesBySpan } from '../frames/patch';
+import { NODE_COUNT } from '../lattice';
+
+import { forEachInSteps } from '../forEachInSteps';
+import { computeMean } from '~/core/statistics';
+import type { Steps } from '~/core/steps';
+
+/** Batch sizes that take about 5 ms on Hermes. */
+const KEYFRAMES_PER_STEP = 8;
+const NODES_PER_STEP = 300;
+
+/** What one fit hands to the next. Nothing in it changes afterwards. */
+export interface SurfaceState {
+  /** The spline's coefficient at each node of the lattice. NaN where no frame has reached. */
+  readonly nodeHeights: Float64Array;
+  readonly roughness: Float32Array;
+  readonly keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>;
+}
+
+export interface SurfaceFit extends SurfaceState {
+  readonly system: JointSystem;
+  readonly sources: Float64Array;
+  /** The height of the surface as the newest frames see it, minus its fitted height. */
+  readonly newestLevelM: number;
+}
+
+export interface FitRequest {
+  /** Oldest first. */
+  readonly keyframes: readonly Keyframe[];
+  /** The keyframes before this index keep their errors, and the nodes that only they saw stay. */
+  readonly firstFreeIndex: number;
+  /** The prior on this scan's biases. */
+  readonly biasPrior: SensorCalibration;
+  /** Supplies the robust weights and the local smoothness. */
+  readonly previous: SurfaceState;
+}
+
+export function createEmptyState(): SurfaceState {
+  return {
+    nodeHeights: new Float64Array(NODE_COUNT).fill(NaN),
+    roughness: new Float32Array(NODE_COUNT),
+    keyframeFits: new Map(),
+  };
+}
+
+function* collectSpans(keyframes: readonly Keyframe[]): Steps<Set<number>> {
+  const spans = new Set<number>();
+  yield* forEachInSteps(keyframes, 20 * KEYFRAMES_PER_STEP, ({ patches }) =>
+    patches.forEach((patch) => spans.add(patch.span))
+  );
+  return spans;
+}
+
+/** The point from which the fit solves for changes. A full fit drops the nodes that it lacks. */
+function initializeNodeHeights(request: FitRequest, nodes: Int32Array): Float64Array {
+  const { keyframes, firstFreeIndex, previous } = request;
+  const nodeHeights = previous.nodeHeights.slice();
+  if (firstFreeIndex === 0) {
+    nodeHeights.fill(NaN);
+  }
+  const defaultHeightM = keyframes[keyframes.length - 1].patches[0].heightM;
+  nodes.forEach((node) => {
+    const heightM = previous.nodeHeights[node];
+    nodeHeights[node] = Number.isNaN(heightM) ? defaultHeightM : heightM;
+  });
+  return nodeHeights;
+}
+
+/** Adds the fixed keyframes' corrected patches that touch an unknown, merged by span. */
+function* addFixedKeyframes(
+  surface: SurfaceSystem,
+  nodeHeights: Float64Array,
+  { keyframes, firstFreeIndex, previous }: FitRequest
+): Steps<void> {
+  const { epoch } = keyframes[keyframes.length - 1];
+  const merged: PatchesBySpan = new Map();
+  yield* forEachInSteps(keyframes.slice(0, firstFreeIndex), 8 * KEYFRAMES_PER_STEP, (keyframe) => {
+    const fit = previous.keyframeFits.get(keyframe);
+    if (fit && surface.isNear(keyframe.bounds)) {
+      const weights = getPatchWeights(keyframe, fit, epoch);
+      keyframe.patches.forEach((patch, index) =>
+        mergePatch(merged, patch, weights[index], getCorrectedHeightM(patch, fit.terms))
+      );
+    }
+  });
+  yield* forEachInSteps(Array.from(merged.values()), NODES_PER_STEP, (patch) =>
+    addPatch(surface, nodeHeights, patch, patch.heightM, patch.weight)
+  );
+}
+
+function* buildJointSystem(
+  request: FitRequest,
+  surface: SurfaceSystem,
+  nodeHeights: Float64Array
+): Steps<JointSystem> {
+  const { keyframes, firstFreeIndex, biasPrior, previous } = request;
+  const { keyframeFits, roughness } = previous;
+  const free = keyframes.slice(firstFreeIndex);
+  const { epoch } = free[free.length - 1];
+  const reference = keyframes[Math.max(firstFreeIndex - 1, 0)];
+  const levelM = firstFreeIndex > 0 ? (keyframeFits.get(reference)?.terms[0] ?? 0) : 0;
+  const tiltScales = free.map((keyframe) => getTiltScale(keyframeFits.get(keyframe)));
+  const errorModel = createErrorModel(free, tiltScales, biasPrior, { keyframe: reference, levelM });
+
+  const blocks: KeyframeBlock[] = [];
+  yield* forEachInSteps(free, KEYFRAMES_PER_STEP, (keyframe, index) => {
+    const weights = getPatchWeights(keyframe, keyframeFits.get(keyframe), epoch);
+    const meanTerms = getKeyframeTerms(errorModel.meanTerms, index);
+    blocks.push(addKeyframe(surface, nodeHeights, keyframe.patches, weights, meanTerms));
+  });
+  yield* addFixedKeyframes(surface, nodeHeights, request);
+  yield* forEachInSteps(surface.nodes, NODES_PER_STEP, (node) =>
+    addSmoothnessPrior(surface, nodeHeights, roughness, node)
+  );
+  yield* factorCholesky(surface.matrix);
+  return { surface, blocks, errorModel };
+}
+
+function* assessKeyframes(
+  { keyframes, firstFreeIndex, previous }: FitRequest,
+  { errorModel }: JointSystem,
+  sources: Float64Array,
+  nodeHeights: Float64Array
+): Steps<Map<Keyframe, KeyframeFit>> {
+  const terms = mapSourcesToTerms(errorModel, sources);
+  addScaled(terms, 1, errorModel.meanTerms);
+  const keyframeFits = new Map<Keyframe, KeyframeFit>();
+  for (const keyframe of keyframes.slice(0, firstFreeIndex)) {
+    const fit = previous.keyframeFits.get(keyframe);
+    if (fit) {
+      keyframeFits.set(keyframe, fit);
+    }
+  }
+  yield* forEachInSteps(
+    keyframes.slice(firstFreeIndex),
+    4 * KEYFRAMES_PER_STEP,
+    (keyframe, index) => {
+      const tiltScore = getRandomTilt(errorModel, sources, index) / getTiltSd(keyframe);
+      keyframeFits.set(
+        keyframe,
+        assessKeyframe(keyframe, getKeyframeTerms(terms, index), tiltScore, nodeHeights)
+      );
+    }
+  );
+  return keyframeFits;
+}
+
+function measureNewestLevelM(keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>): number {
+  const [{ patches }, { terms }] = Array.from(keyframeFits)[keyframeFits.size - 1];
+  return computeMean(patches.map((patch) => patch.heightM - getCorrectedHeightM(patch, terms)));
+}
+
+/** Fits the surface and the free keyframes' errors together, by weighted least squares. */
+export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
+  const spans = yield* collectSpans(request.keyframes.slice(request.firstFreeIndex));
+  const nodes = collectNodes(spans);
+  yield;
+  const surface = new SurfaceSystem(nodes);
+  yield;
+  const nodeHeights = initializeNodeHeights(request, surface.nodes);
+  const system = yield* buildJointSystem(request, surface, nodeHeights);
+  const { nodeChangesM, sources } = yield* solveJointSystem(system);
+  surface.nodes.forEach((node, unknown) => {
+    nodeHeights[node] += nodeChangesM[unknown];
+  });
+  const roughness = request.previous.roughness.slice();
+  yield* forEachInSteps(surface.nodes, 4 * NODES_PER_STEP, (node) => {
+    roughness[node] = measureRoughness(nodeHeights, node);
+  });
+  const keyframeFits = yield* assessKeyframes(request, system, sources, nodeHeights);
+  const newestLevelM = measureNewestLevelM(keyframeFits);
+  return { nodeHeights, roughness, keyframeFits, system, sources, newestLevelM };
+}

@@ -1,0 +1,110 @@
+import type { SurfaceSystem } from './SurfaceSystem';
+import { LATTICE_SIZE } from '../lattice';
+
+/** The prior on third differences of the nodes where the green is smooth. */
+const BASE_THIRD_DIFFERENCE_SD_M = 0.001;
+/** How strongly the third differences of the previous fit widen the prior, as on a tier. */
+const ROUGHNESS_GAIN = 2;
+/** A weak prior on curvature, which keeps the surface from curling where the data ends. */
+const SECOND_DIFFERENCE_SD_RATIO = 10;
+/** Keeps the matrix positive definite when the data fixes no plane. Too weak to bias a slope. */
+const NODE_CHANGE_SD_M = 3;
+
+interface Stencil {
+  readonly offsets: readonly number[];
+  readonly factors: readonly number[];
+  /** How often the derivative occurs in the rotation-invariant sum of squares. */
+  readonly multiplicity: number;
+}
+
+const DIFFERENCE_FACTORS = [[1], [-1, 1], [1, -2, 1], [-1, 3, -3, 1]];
+
+/** The finite differences of total order `order`, each centred on offset 0 to within half a node. */
+function createStencils(order: number): Stencil[] {
+  return DIFFERENCE_FACTORS[order].map((binomial, orderX) => {
+    const alongX = DIFFERENCE_FACTORS[orderX];
+    const alongZ = DIFFERENCE_FACTORS[order - orderX];
+    const start = -((order - orderX) >> 1) * LATTICE_SIZE - (orderX >> 1);
+    return {
+      offsets: alongZ.flatMap((_, row) =>
+        alongX.map((__, column) => start + row * LATTICE_SIZE + column)
+      ),
+      factors: alongZ.flatMap((factorZ) => alongX.map((factorX) => factorX * factorZ)),
+      multiplicity: Math.abs(binomial),
+    };
+  });
+}
+
+const THIRD_DIFFERENCES = createStencils(3);
+const SECOND_DIFFERENCES = createStencils(2);
+const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((row) =>
+  [-1, 0, 1].map((column) => row * LATTICE_SIZE + column)
+);
+
+/** NaN when the stencil reaches a node without a value. */
+function applyStencil(
+  { offsets, factors }: Stencil,
+  nodeHeights: Float64Array,
+  node: number
+): number {
+  let sum = 0;
+  for (let index = 0, count = offsets.length; index < count; index++) {
+    sum += factors[index] * nodeHeights[node + offsets[index]];
+  }
+  return sum;
+}
+
+/** The mean square third difference at `node`, in m². */
+export function measureRoughness(nodeHeights: Float64Array, node: number): number {
+  let sum = 0;
+  for (let index = 0; index < THIRD_DIFFERENCES.length; index++) {
+    const stencil = THIRD_DIFFERENCES[index];
+    const difference = applyStencil(stencil, nodeHeights, node) || 0;
+    sum += stencil.multiplicity * difference * difference;
+  }
+  return sum / THIRD_DIFFERENCES.length;
+}
+
+function getThirdDifferenceVarianceM2(roughness: Float32Array, node: number): number {
+  let sum = 0;
+  for (let index = 0; index < NEIGHBOR_OFFSETS.length; index++) {
+    sum += roughness[node + NEIGHBOR_OFFSETS[index]];
+  }
+  return BASE_THIRD_DIFFERENCE_SD_M ** 2 + (ROUGHNESS_GAIN * sum) / NEIGHBOR_OFFSETS.length;
+}
+
+function addStencils(
+  system: SurfaceSystem,
+  stencils: readonly Stencil[],
+  nodeHeights: Float64Array,
+  node: number,
+  varianceM2: number
+): void {
+  for (let index = 0; index < stencils.length; index++) {
+    const stencil = stencils[index];
+    const difference = applyStencil(stencil, nodeHeights, node);
+    if (!Number.isNaN(difference)) {
+      const weight = stencil.multiplicity / varianceM2;
+      system.addEquation(node, stencil.offsets, stencil.factors, -difference, weight);
+    }
+  }
+}
+
+/** Adds the prior that the surface is smooth at `node`. */
+export function addSmoothnessPrior(
+  system: SurfaceSystem,
+  nodeHeights: Float64Array,
+  roughness: Float32Array,
+  node: number
+): void {
+  const varianceM2 = getThirdDifferenceVarianceM2(roughness, node);
+  addStencils(system, THIRD_DIFFERENCES, nodeHeights, node, varianceM2);
+  addStencils(
+    system,
+    SECOND_DIFFERENCES,
+    nodeHeights,
+    node,
+    SECOND_DIFFERENCE_SD_RATIO ** 2 * varianceM2
+  );
+  system.addEquation(node, [0], [1], 0, 1 / NODE_CHANGE_SD_M ** 2);
+}

@@ -1,0 +1,51 @@
+import { isDoubtful } from './assessCorridor';
+import type { BiasMeasurement, SensorCalibration } from './calibration';
+import type { SurfaceFit } from './fit/fitSurface';
+import { estimateBiases, estimateNoiseScales } from './fit/uncertainty';
+import { forEachInSteps } from './forEachInSteps';
+import type { Keyframe } from './frames/keyframe';
+import type { Steps } from '../steps';
+
+const SECTOR_COUNT = 8;
+/** Two square metres. */
+const MIN_OPPOSED_SPAN_COUNT = 8;
+const MAX_DOUBTFUL_KEYFRAME_SHARE = 0.1;
+const KEYFRAMES_PER_STEP = 100;
+
+/** The bit of the compass sector that `turns`, a fraction of a full turn, points into. */
+function getSectorBit(turns: number): number {
+  return 1 << (Math.round((turns + 1) * SECTOR_COUNT) % SECTOR_COUNT);
+}
+
+/** True when enough ground was seen from headings that are about opposite. */
+export function* hasOpposedViews(keyframes: readonly Keyframe[]): Steps<boolean> {
+  const sectorsBySpan = new Map<number, number>();
+  const opposedSpans = new Set<number>();
+  yield* forEachInSteps(keyframes, KEYFRAMES_PER_STEP, ({ heading, patches }) => {
+    const turns = Math.atan2(heading.z, heading.x) / (2 * Math.PI);
+    const sector = getSectorBit(turns);
+    const opposedSectors =
+      getSectorBit(turns + 3 / 8) | getSectorBit(turns + 4 / 8) | getSectorBit(turns + 5 / 8);
+    for (const { span } of patches) {
+      const sectors = sectorsBySpan.get(span) ?? 0;
+      sectorsBySpan.set(span, sectors | sector);
+      if (sectors & opposedSectors) {
+        opposedSpans.add(span);
+      }
+    }
+  });
+  return opposedSpans.size >= MIN_OPPOSED_SPAN_COUNT;
+}
+
+/** Null when the scan is inconsistent. `fit` must have every keyframe free. */
+export function* measureBiases(
+  fit: SurfaceFit,
+  prior: SensorCalibration
+): Steps<BiasMeasurement | null> {
+  const fits = Array.from(fit.keyframeFits.values());
+  if (fits.filter(isDoubtful).length > MAX_DOUBTFUL_KEYFRAME_SHARE * fits.length) {
+    return null;
+  }
+  const { depth, pose } = estimateNoiseScales(fit);
+  return { prior, posterior: yield* estimateBiases(fit, prior), noiseScale: Math.max(depth, pose) };
+}
