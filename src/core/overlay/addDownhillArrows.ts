@@ -7,18 +7,18 @@ import type { TerrainGrid } from '../terrain/types';
 
 /** Arrows sit on the lattice nodes at world multiples of this, and far away at every other one. */
 const SPACING_M = 0.4;
-const DENSE_RADIUS_M = 4.5;
+const DENSE_RADIUS_M = 5.5;
 const SPARSE_RADIUS_M = 9;
 const FADE_WIDTH_M = 1.5;
 /** Arrows fade out between these slopes, under which the scan cannot tell the fall line. */
 const FULL_SLOPE = 0.004;
 const MIN_SLOPE = 0.001;
 const MAX_ALPHA = 0.9;
-const NEAR_HALF_LENGTH_M = 0.034;
-const HALF_LENGTH_PER_METRE = 0.006;
+const NEAR_HALF_LENGTH_M = 0.026;
+const HALF_LENGTH_PER_METRE = 0.009;
 /** The chevron's half-width, and its thickness along its axis, in half-lengths. */
-const HALF_WIDTH = 0.85;
-const THICKNESS = 0.7;
+const HALF_WIDTH = 0.8;
+const THICKNESS = 0.52;
 
 export function addDownhillArrows(
   builder: MeshBuilder,

@@ -10,7 +10,7 @@ import type { Steps } from '../steps';
 import type { TerrainGrid } from '../terrain/types';
 
 /** The grass shows through. */
-const FILL_ALPHA = 0.62;
+const FILL_ALPHA = 0.68;
 /** A smaller range is within the scan's error, and is not stretched over all colours. */
 const MIN_ELEVATION_RANGE_M = 0.03;
 
@@ -38,6 +38,7 @@ interface ColorScale {
 export function* buildHeatmapMesh(request: HeatmapRequest): Steps<Heatmap> {
   const { grid, center, mode, heatSensitivity } = request;
   const lattice = sampleLattice(grid, center);
+  yield;
   featherLattice(lattice, center);
   const elevationScale = createElevationScale(lattice);
   yield;

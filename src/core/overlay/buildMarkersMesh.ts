@@ -1,6 +1,7 @@
 import { MeshBuilder } from './MeshBuilder';
 import { OUTLINE_COLOR, parseHexColor } from './color';
 import { overlayPalette } from './palette';
+import { addRingWall } from './solids';
 import {
   addRing,
   createGlowProfile,
@@ -15,8 +16,10 @@ import { drapePoints } from '../putt/drapePoints';
 import { MAX_DISTANCE_M } from '../putt/limits';
 import type { TerrainGrid } from '../terrain/types';
 
-const PLACED_PROFILE = createGlowProfile(parseHexColor(overlayPalette.line));
-const UNCERTAIN_PROFILE = createOutlinedProfile(parseHexColor(overlayPalette.uncertain));
+const PLACED_COLOR = parseHexColor(overlayPalette.line);
+const UNCERTAIN_COLOR = parseHexColor(overlayPalette.uncertain);
+const PLACED_PROFILE = createGlowProfile(PLACED_COLOR);
+const UNCERTAIN_PROFILE = createOutlinedProfile(UNCERTAIN_COLOR);
 /** Separates a placed ring from the heatmap's cyan. */
 const SHADOW_PROFILE = createSoftProfile(OUTLINE_COLOR, 0.3);
 /** A hole without a ball is sized for this distance, about that at which it is detected. */
@@ -29,10 +32,10 @@ export function buildMarkersMesh(grid: TerrainGrid | null, { ball, hole }: Marke
     const distanceM = ball
       ? Math.min(getGroundDistanceM(ball.position, hole.position), MAX_DISTANCE_M)
       : DEFAULT_VIEW_DISTANCE_M;
-    addMarker(builder, grid, hole, getLineWidthM(distanceM));
+    addMarker(builder, grid, hole, distanceM);
   }
   if (ball) {
-    addMarker(builder, grid, ball, getLineWidthM(0));
+    addMarker(builder, grid, ball, 0);
   }
   return builder.build();
 }
@@ -41,13 +44,21 @@ function addMarker(
   builder: MeshBuilder,
   grid: TerrainGrid | null,
   { position, isPlaced }: Marker,
-  unitM: number
+  distanceFromBallM: number
 ): void {
+  const unitM = getLineWidthM(distanceFromBallM);
   const [center] = grid ? drapePoints(grid, [position], position.y) : [position];
-  const radiusM = 3.2 * unitM;
+  const radiusM = 3 * unitM;
   const widthM = 0.5 * unitM;
   if (isPlaced) {
     addRing(builder, center, radiusM, 3 * widthM, SHADOW_PROFILE);
   }
   addRing(builder, center, radiusM, widthM, isPlaced ? PLACED_PROFILE : UNCERTAIN_PROFILE);
+  addRingWall(
+    builder,
+    center,
+    radiusM,
+    distanceFromBallM,
+    isPlaced ? PLACED_COLOR : UNCERTAIN_COLOR
+  );
 }

@@ -1,5 +1,5 @@
 import { MeshBuilder } from './MeshBuilder';
-import { addAimGuides } from './addAimGuides';
+import { addAimLine, addAimMarkers } from './aimGuides';
 import { buildRollingBallLayer } from './buildRollingBallLayer';
 import { parseHexColor, WHITE } from './color';
 import { overlayPalette } from './palette';
@@ -40,8 +40,9 @@ function buildLineMesh(grid: TerrainGrid, read: PuttRead): OverlayMesh {
     ball,
     HAIRLINE_WIDTH_SCALE
   );
+  addAimLine(builder, grid, read);
   addRibbon(builder, timedPath, createGlowProfile(LINE_COLOR), ball, 1);
-  addAimGuides(builder, grid, read);
+  addAimMarkers(builder, grid, read);
   return builder.build();
 }
 

@@ -1,7 +1,7 @@
 import { MeshBuilder } from './MeshBuilder';
-import { addSolid } from './addSolid';
 import { mixColors, OUTLINE_COLOR, parseHexColor } from './color';
 import { overlayPalette } from './palette';
+import { addSolid } from './solids';
 import { addRing, createSoftProfile, getLineWidthM } from './strokes';
 import type { OverlayLayer } from './types';
 import { BALL_DIAMETER_M } from '../dimensions';

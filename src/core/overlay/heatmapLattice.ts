@@ -3,14 +3,11 @@ import type { GroundPoint } from '../geometry/types';
 import type { TerrainGrid } from '../terrain/types';
 
 /** The heatmap fades out between these distances from its centre. */
-const FADE_START_M = 11;
-const MAX_RADIUS_M = 14;
-/** Lattice lines thin out with distance from the centre. Each spacing doubles the one before. */
-const DETAIL_LEVELS = [
-  { maxDistanceM: 3.2, spacingCells: 4 },
-  { maxDistanceM: 6.4, spacingCells: 8 },
-  { maxDistanceM: MAX_RADIUS_M, spacingCells: 16 },
-];
+const FADE_START_M = 13;
+const MAX_RADIUS_M = 15;
+/** Lattice lines are this many cells apart, and twice as many beyond `FINE_RADIUS_M`. */
+const FINE_SPACING_CELLS = 4;
+const FINE_RADIUS_M = 4.8;
 /** The blurred mask's value at the last known node along a straight edge of the scan. */
 const EDGE_MASK_VALUE = 11 / 16;
 
@@ -85,14 +82,8 @@ function selectLines(originM: number, count: number, cellSizeM: number, centerM:
   const lines = [];
   for (let index = first; index <= last; index++) {
     const worldCells = originCells + index;
-    const distanceM = Math.abs(worldCells * cellSizeM - centerM);
-    if (
-      worldCells % DETAIL_LEVELS[0].spacingCells === 0 &&
-      DETAIL_LEVELS.some(
-        ({ maxDistanceM, spacingCells }) =>
-          distanceM <= maxDistanceM && worldCells % spacingCells === 0
-      )
-    ) {
+    const isFine = Math.abs(worldCells * cellSizeM - centerM) <= FINE_RADIUS_M;
+    if (worldCells % (isFine ? FINE_SPACING_CELLS : 2 * FINE_SPACING_CELLS) === 0) {
       lines.push(index);
     }
   }

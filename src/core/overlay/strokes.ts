@@ -1,13 +1,17 @@
 import type { MeshBuilder } from './MeshBuilder';
-import { mixColors, OUTLINE_COLOR, WHITE, type Rgb } from './color';
+import { mixColors, OUTLINE_COLOR, smoothstep, WHITE, type Rgb } from './color';
 import { createPuttFrame, getGroundDistanceM } from '../geometry/ground';
-import type { Vector3 } from '../geometry/types';
+import type { GroundPoint, Vector3 } from '../geometry/types';
 
 const RING_SEGMENT_COUNT = 40;
 /** The putt line's width at the ball. */
-const NEAR_LINE_WIDTH_M = 0.028;
+const NEAR_LINE_WIDTH_M = 0.032;
 /** With this the line never looks narrower than 0.3 degrees from behind the ball. */
 const LINE_WIDTH_PER_METRE = 0.0055;
+
+/** Strokes fade in between these distances from the ball, so that they do not cover it. */
+const FADE_IN_START_M = 0.03;
+const FADE_IN_END_M = 0.1;
 
 /** One vertex of a stroke's cross-section. `offset` is from its middle, in stroke widths. */
 interface ProfileStop {
@@ -66,8 +70,10 @@ export function addRibbon(
 ): void {
   points.forEach((point, index) => {
     const { right } = createPuttFrame(points[index - 1] ?? point, points[index + 1] ?? point);
-    const widthM = widthScale * getLineWidthM(getGroundDistanceM(ball, point));
-    addCrossSection(builder, point, right.x * widthM, right.z * widthM, profile);
+    const distanceM = getGroundDistanceM(ball, point);
+    const widthM = widthScale * getLineWidthM(distanceM);
+    const opacity = smoothstep(FADE_IN_START_M, FADE_IN_END_M, distanceM);
+    addCrossSection(builder, point, { x: right.x * widthM, z: right.z * widthM }, profile, opacity);
   });
   builder.joinRows(points.length, profile.length);
 }
@@ -85,7 +91,7 @@ export function addRing(
     const cosine = Math.cos(angleRad);
     const sine = Math.sin(angleRad);
     const point = { x: center.x + radiusM * cosine, y: center.y, z: center.z + radiusM * sine };
-    addCrossSection(builder, point, cosine * widthM, sine * widthM, profile);
+    addCrossSection(builder, point, { x: cosine * widthM, z: sine * widthM }, profile, 1);
   }
   builder.joinRows(RING_SEGMENT_COUNT + 1, profile.length);
 }
@@ -93,12 +99,12 @@ export function addRing(
 function addCrossSection(
   builder: MeshBuilder,
   { x, y, z }: Vector3,
-  acrossX: number,
-  acrossZ: number,
-  profile: StrokeProfile
+  across: GroundPoint,
+  profile: StrokeProfile,
+  opacity: number
 ): void {
   for (let index = 0; index < profile.length; index++) {
     const { offset, color, alpha } = profile[index];
-    builder.addVertex(x + offset * acrossX, y, z + offset * acrossZ, color, alpha);
+    builder.addVertex(x + offset * across.x, y, z + offset * across.z, color, opacity * alpha);
   }
 }

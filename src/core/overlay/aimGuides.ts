@@ -1,8 +1,8 @@
 import type { MeshBuilder } from './MeshBuilder';
-import { addSolid } from './addSolid';
 import { mixColors, OUTLINE_COLOR, parseHexColor, WHITE } from './color';
 import { createAimFrame, getAimPoint, getPacePoint } from './getAimPoint';
 import { overlayPalette } from './palette';
+import { addRingWall, addSolid } from './solids';
 import {
   addRibbon,
   addRing,
@@ -20,15 +20,15 @@ import type { TerrainGrid } from '../terrain/types';
 const AIM_COLOR = parseHexColor(overlayPalette.aim);
 /** The card shows the pace in the line's colour. */
 const PACE_COLOR = parseHexColor(overlayPalette.line);
-const AIM_LINE_WIDTH_SCALE = 0.42;
+const AIM_LINE_WIDTH_SCALE = 0.45;
 /** The share of a period that its dash covers. */
 const DASH_SHARE = 0.6;
 /** Periods grow with distance from the ball, so that perspective does not merge the far dashes. */
-const NEAR_DASH_PERIOD_M = 0.07;
-const DASH_PERIOD_PER_METRE = 0.075;
+const NEAR_DASH_PERIOD_M = 0.06;
+const DASH_PERIOD_PER_METRE = 0.085;
 
-/** The dashed aim line with its target, and the pace marker on it. */
-export function addAimGuides(builder: MeshBuilder, grid: TerrainGrid, read: PuttRead): void {
+/** Dashes from the ball to the aim point, and fainter ones on to a pace marker beyond it. */
+export function addAimLine(builder: MeshBuilder, grid: TerrainGrid, read: PuttRead): void {
   const aimDistanceM = createAimFrame(read).distanceM;
   const { flatRollDistanceM } = read.result;
   addDashes(builder, grid, read, [0, aimDistanceM], createOutlinedProfile(AIM_COLOR));
@@ -39,9 +39,14 @@ export function addAimGuides(builder: MeshBuilder, grid: TerrainGrid, read: Putt
     [aimDistanceM, flatRollDistanceM],
     createSoftProfile(PACE_COLOR, 0.5)
   );
+}
+
+/** The target at the aim point, and the pace marker. */
+export function addAimMarkers(builder: MeshBuilder, grid: TerrainGrid, read: PuttRead): void {
+  const isPaceFarther = read.result.flatRollDistanceM > createAimFrame(read).distanceM;
   // Without a depth test, the farther marker must be drawn first.
   const markers = [addPaceMarker, addAimMarker];
-  for (const addMarker of flatRollDistanceM > aimDistanceM ? markers : markers.reverse()) {
+  for (const addMarker of isPaceFarther ? markers : markers.reverse()) {
     addMarker(builder, grid, read);
   }
 }
@@ -72,10 +77,11 @@ function addDashes(
 function addAimMarker(builder: MeshBuilder, grid: TerrainGrid, read: PuttRead): void {
   const point = getAimPoint(grid, read);
   const unitM = getLineWidthM(read.result.distanceM);
-  addRing(builder, point, 1.7 * unitM, 0.6 * unitM, createGlowProfile(AIM_COLOR));
+  addRing(builder, point, 1.5 * unitM, 0.5 * unitM, createGlowProfile(AIM_COLOR));
+  addRingWall(builder, point, 1.5 * unitM, read.result.distanceM, AIM_COLOR);
   addSolid(builder, point, [
     { heightM: 0, radiusM: 0.16 * unitM, color: mixColors(AIM_COLOR, OUTLINE_COLOR, 0.2) },
-    { heightM: 3.2 * unitM, radiusM: 0.24 * unitM, color: AIM_COLOR },
+    { heightM: 3.2 * unitM, radiusM: 0.26 * unitM, color: AIM_COLOR },
     { heightM: 3.4 * unitM, radiusM: 0, color: mixColors(AIM_COLOR, WHITE, 0.6) },
   ]);
 }
