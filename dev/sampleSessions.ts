@@ -34,6 +34,10 @@ const LABELS = [
 ];
 const LABEL_INTERVAL = 5;
 
+/** Everyday putts, whose path stays within a small grid. */
+const MAX_AIM_OFFSET_CM = 70;
+const SCAN_MARGIN_M = 0.9;
+
 function drawPutt(random: Random, green: Green, stimp: number): SolvedPutt {
   for (;;) {
     const hole = { x: random.drawUniform(-5, 5), z: random.drawUniform(-5, 5) };
@@ -44,9 +48,12 @@ function drawPutt(random: Random, green: Green, stimp: number): SolvedPutt {
       z: hole.z + direction.z * distanceM,
     };
     const gradientVariance = random.drawUniform(0.0008, 0.0016) ** 2;
-    const surface = createFakeSurface({ ball, hole, gradientVariance }, green.getHeight);
+    const surface = createFakeSurface(
+      { ball, hole, gradientVariance, marginM: SCAN_MARGIN_M },
+      green.getHeight
+    );
     const outcome = runSteps(computeRead({ surface, ball, hole, stimp }));
-    if (outcome.status === 'ok') {
+    if (outcome.status === 'ok' && Math.abs(outcome.read.result.aimOffsetCm) <= MAX_AIM_OFFSET_CM) {
       return { grid: surface.grid, read: outcome.read };
     }
   }
@@ -54,8 +61,8 @@ function drawPutt(random: Random, green: Green, stimp: number): SolvedPutt {
 
 /** A golfer who under-reads break. `skill` runs from 0 at the first session to 1 at the last. */
 function drawGuess(random: Random, actual: ReadValues, skill: number): ReadValues {
-  const errorScale = 1 - 0.55 * skill;
-  const breakShare = 0.6 + 0.2 * skill;
+  const errorScale = 1.4 - skill;
+  const breakShare = 0.5 + 0.32 * skill;
   const drawValue = (mean: number, deviation: number, quantity: Quantity): number =>
     toDisplayValue(mean + random.drawNormal(deviation * errorScale), quantity, 'metric');
   return {

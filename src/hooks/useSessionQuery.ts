@@ -24,6 +24,8 @@ interface Response<Data> {
   readonly loader: SessionLoader<Data>;
   readonly status: QueryState['status'];
   readonly data?: Data;
+  /** The request that produced `status`. */
+  readonly requestLoader?: SessionLoader<Data>;
 }
 
 /**
@@ -50,7 +52,7 @@ export function useSessionQuery<Data>(loader: SessionLoader<Data>): SessionQuery
         status = 'error';
       }
       if (isActive) {
-        setResponse({ loader, status, data });
+        setResponse({ loader, status, data, requestLoader });
       }
     }
 
@@ -74,10 +76,14 @@ export function useSessionQuery<Data>(loader: SessionLoader<Data>): SessionQuery
     enqueueRef.current?.(requestLoader);
   }, []);
 
+  const failedLoader =
+    response.loader === loader && response.status === 'error' ? response.requestLoader : undefined;
   const retry = useCallback(() => {
     setResponse((current) => ({ ...current, status: 'loading' }));
+    // The refresh covers a change that was missed before the failed request.
     request(loader);
-  }, [loader, request]);
+    request(failedLoader ?? loader);
+  }, [failedLoader, loader, request]);
 
   return response.loader === loader
     ? { status: response.status, data: response.data, request, retry }

@@ -54,12 +54,8 @@ export class SessionWriter {
   async remove(sessionId: string): Promise<void> {
     const key = getSessionKey(sessionId);
     const stored = await readDocumentForUpdate(this.storage, key, sessionRecordSchema);
-    if (stored.status === 'invalid') {
+    if (stored.status !== 'valid') {
       return;
-    }
-    if (stored.status === 'absent') {
-      // After a failed removal AsyncStorage on iOS reports the key absent before the disk does.
-      return this.storage.remove([key]);
     }
     for (const clip of stored.value.clips) {
       await this.files.removeFile(clip.fileName);
