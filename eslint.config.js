@@ -57,6 +57,8 @@ module.exports = defineConfig([
   universeNative,
   // `npm run lint` runs Prettier itself.
   { rules: { 'prettier/prettier': 'off', 'react-hooks/exhaustive-deps': 'error' } },
+  // fast-check and i18next document calls on their default export.
+  { rules: { 'import/no-named-as-default-member': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],

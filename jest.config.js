@@ -1,9 +1,10 @@
 const common = {
+  transform: { '\\.mjs$': 'babel-jest' },
   moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/dev/dist'],
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@formatjs|@dr.pogodin|toggle-switch-react-native|d3-random|fast-png|iobuffer|three))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@formatjs|@dr.pogodin|toggle-switch-react-native|d3-random|fast-png|iobuffer))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -33,6 +34,7 @@ module.exports = {
       ...common,
       displayName: 'logic',
       testEnvironment: 'node',
+      transform: { '\\.m?[jt]s$': 'babel-jest' },
       // Global lookups are slow in Jest's sandbox, and the numerics call Math in inner loops.
       sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/*.test.ts', ...bothPlatformPatterns.map((pattern) => `!${pattern}`)],

@@ -1,5 +1,6 @@
 import { runStepsCooperatively } from '../runStepsCooperatively';
 import type { ScanStore } from './scanStore';
+import type { DepthScanner } from '../scanner/DepthScanner';
 
 import { getAimPoint } from '~/core/overlay/getAimPoint';
 import { computeRead } from '~/core/putt/computeRead';
@@ -7,20 +8,26 @@ import { shouldReplaceOutcome } from '~/core/scan/refinement';
 import type { Computation, PlacedMarkers } from '~/core/scan/scanState';
 import type { SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
 
+/** A refinement refits the whole scan. Resting this many times its duration bounds its CPU share. */
+const REFINEMENT_REST_RATIO = 3;
+
 interface ReadInput {
   readonly surface: SurfaceEstimate;
   readonly markers: PlacedMarkers;
   readonly stimp: number;
 }
 
-type Solution = Pick<Computation, 'outcome' | 'aimPoint'>;
+interface Solution extends Pick<Computation, 'outcome' | 'aimPoint'> {
+  readonly input: ReadInput;
+}
 
-async function solveRead({ surface, markers, stimp }: ReadInput): Promise<Solution> {
+async function solveRead(input: ReadInput): Promise<Solution> {
+  const { surface, markers, stimp } = input;
   const outcome = await runStepsCooperatively(
     computeRead({ surface, ball: markers.ball.position, hole: markers.hole.position, stimp })
   );
   const aimPoint = outcome.status === 'ok' ? getAimPoint(surface.grid, outcome.read) : null;
-  return { outcome, aimPoint };
+  return { input, outcome, aimPoint };
 }
 
 /** Keeps the store's `computation` current. Of overlapping requests, only the newest is applied. */
@@ -28,48 +35,44 @@ export class ReadComputer {
   /** What the store's computation was solved from. */
   private input: ReadInput | null = null;
   private newestRequestId = 0;
-  private pendingRequestCount = 0;
+  /** Infinite while a request is pending. */
+  private earliestRefinementMs = 0;
 
-  constructor(private readonly store: ScanStore) {}
+  constructor(
+    private readonly store: ScanStore,
+    private readonly scanner: DepthScanner
+  ) {}
 
   getGrid(): TerrainGrid | null {
     return this.input?.surface.grid ?? null;
   }
 
-  /** Starts a new computation. Takes the surface as a promise so that `clear` cancels that wait too. */
-  async compute(
-    pendingSurface: Promise<SurfaceEstimate | null>,
-    markers: PlacedMarkers,
-    stimp: number
-  ): Promise<void> {
-    const requestId = ++this.newestRequestId;
-    const surface = await pendingSurface;
-    if (requestId !== this.newestRequestId) {
-      return;
-    }
-    if (surface === null) {
-      this.clear();
-    } else {
-      await this.replaceComputation({ surface, markers, stimp });
-    }
+  compute(markers: PlacedMarkers, stimp: number): Promise<void> {
+    return this.replaceComputation(this.solveNewestSurface(markers, stimp));
   }
 
   /** Another green speed makes another read, which can be saved in its own right. */
   async changeStimp(stimp: number): Promise<void> {
     if (this.input !== null) {
-      await this.replaceComputation({ ...this.input, stimp });
+      await this.replaceComputation(solveRead({ ...this.input, stimp }));
     }
   }
 
-  async refine(surface: SurfaceEstimate): Promise<void> {
-    if (this.input === null || this.pendingRequestCount > 0 || !this.getRefinableComputation()) {
+  async refine(): Promise<void> {
+    const startMs = Date.now();
+    if (!this.input || startMs < this.earliestRefinementMs || !this.getRefinableComputation()) {
       return;
     }
-    const input = { ...this.input, surface };
-    const solution = await this.requestSolution(input);
+    const requestId = this.beginRequest();
+    const solution = await this.solveNewestSurface(this.input.markers, this.input.stimp);
+    if (requestId !== this.newestRequestId) {
+      return;
+    }
+    this.earliestRefinementMs = Date.now() + REFINEMENT_REST_RATIO * (Date.now() - startMs);
     const shown = this.getRefinableComputation();
     if (solution && shown && shouldReplaceOutcome(shown.outcome, solution.outcome)) {
-      this.publish(input, { ...shown, ...solution });
+      const { input, outcome, aimPoint } = solution;
+      this.publish(input, { ...shown, outcome, aimPoint });
     }
   }
 
@@ -80,35 +83,50 @@ export class ReadComputer {
 
   /** Also cancels pending requests. */
   clear(): void {
-    this.newestRequestId += 1;
+    this.beginRequest();
     this.publish(null, null);
   }
 
-  private async replaceComputation(input: ReadInput): Promise<void> {
-    const solution = await this.requestSolution(input);
-    if (solution !== null) {
-      const isAnchored = this.store.getState().computation?.isAnchored ?? true;
-      const id = this.newestRequestId;
-      this.publish(input, { ...solution, id, markers: input.markers, isFrozen: false, isAnchored });
+  private beginRequest(): number {
+    this.earliestRefinementMs = Infinity;
+    return ++this.newestRequestId;
+  }
+
+  private async solveNewestSurface(
+    markers: PlacedMarkers,
+    stimp: number
+  ): Promise<Solution | null> {
+    const surface = await this.scanner.estimateSurface();
+    return surface && solveRead({ surface, markers, stimp });
+  }
+
+  private async replaceComputation(pendingSolution: Promise<Solution | null>): Promise<void> {
+    const id = this.beginRequest();
+    const solution = await pendingSolution;
+    if (id !== this.newestRequestId) {
+      return;
     }
+    if (solution === null) {
+      this.clear();
+      return;
+    }
+    const { input, outcome, aimPoint } = solution;
+    const isAnchored = this.store.getState().computation?.isAnchored ?? true;
+    this.earliestRefinementMs = 0;
+    this.publish(input, {
+      id,
+      markers: input.markers,
+      outcome,
+      aimPoint,
+      isFrozen: false,
+      isAnchored,
+    });
   }
 
   private getRefinableComputation(): Computation | null {
     const { computation, tracking } = this.store.getState();
     const isRefinable = tracking === 'tracking' && computation?.isAnchored && !computation.isFrozen;
     return isRefinable ? computation : null;
-  }
-
-  /** Resolves to null when a newer request has superseded this one. */
-  private async requestSolution(input: ReadInput): Promise<Solution | null> {
-    const requestId = ++this.newestRequestId;
-    this.pendingRequestCount += 1;
-    try {
-      const solution = await solveRead(input);
-      return requestId === this.newestRequestId ? solution : null;
-    } finally {
-      this.pendingRequestCount -= 1;
-    }
   }
 
   private publish(input: ReadInput | null, computation: Computation | null): void {

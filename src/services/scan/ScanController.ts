@@ -28,7 +28,7 @@ type ScanServices = Pick<AppServices, 'scanner' | 'arScene'>;
  */
 export class ScanController {
   private readonly store = createScanStore();
-  private readonly readComputer = new ReadComputer(this.store);
+  private readonly readComputer: ReadComputer;
   private readonly presenter: OverlayPresenter;
   private subscriptions: Unsubscribe[] = [];
   private surface: SurfaceEstimate | null = null;
@@ -44,6 +44,7 @@ export class ScanController {
     private readonly services: ScanServices,
     private readonly mode: SessionMode
   ) {
+    this.readComputer = new ReadComputer(this.store, services.scanner);
     this.presenter = new OverlayPresenter(services.arScene, (elevationRangeM) =>
       this.store.dispatch({ type: 'elevationRangeChanged', elevationRangeM })
     );
@@ -130,7 +131,7 @@ export class ScanController {
       return;
     }
     this.store.dispatch({ type: 'computeStarted' });
-    await this.readComputer.compute(this.services.scanner.estimateSurface(), markers, stimp);
+    await this.readComputer.compute(markers, stimp);
   }
 
   changeStimp(stimp: number): Promise<void> {
@@ -165,7 +166,7 @@ export class ScanController {
 
   private receiveSurface(surface: SurfaceEstimate): void {
     this.updateScene(surface, this.tracker);
-    this.readComputer.refine(surface).catch(console.error);
+    this.readComputer.refine().catch(console.error);
   }
 
   private receiveDetections(detections: readonly Detection[]): void {

@@ -15,7 +15,7 @@ export interface DepthScanner {
   start(): Promise<void>;
   /** Ends the scan and stores what it taught about the sensor. Idempotent. */
   stop(): Promise<void>;
-  /** Called with each new estimate, about once a second. */
+  /** Called about once a second with a cheap preview. A read needs `estimateSurface`. */
   onMesh(listener: (surface: SurfaceEstimate) => void): Unsubscribe;
   onTracking(listener: (state: TrackingState) => void): Unsubscribe;
   /** Called once per analysed frame, with an empty list when it shows nothing. */
