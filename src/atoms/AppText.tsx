@@ -15,12 +15,13 @@ const VARIANTS = {
   display: { fontSize: 16, font: 'display', maxScale: 1.5 },
   body: { fontSize: 15, font: 'regular', maxScale: 2 },
   label: { fontSize: 15, font: 'medium', maxScale: 2 },
+  labelStrong: { fontSize: 15, font: 'semibold', maxScale: 2 },
   caption: { fontSize: 13, font: 'regular', maxScale: 2 },
   captionStrong: { fontSize: 13, font: 'medium', maxScale: 2 },
   micro: { fontSize: 11.5, font: 'medium', maxScale: 1.3 },
 } as const;
 
-export type TextVariant = keyof typeof VARIANTS;
+type TextVariant = keyof typeof VARIANTS;
 
 /** Large digits need no room for ascenders and descenders. */
 const TIGHT_VARIANTS: readonly TextVariant[] = ['hero', 'figureLarge'];

@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 import { colors, spacing } from '~/theme';
 
 const ANIMATION_DURATION_MS = 160;
+/** ToggleSwitch starts its animation while rendering, where a duration of 0 would set state. */
+const MIN_ANIMATION_DURATION_MS = 1;
 
 interface ToggleProps {
   readonly label: string;
@@ -45,7 +47,7 @@ export function Toggle({
           onColor={tone === 'danger' ? colors.danger : colors.secondary}
           offColor={colors.border}
           circleColor={colors.text}
-          animationSpeed={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+          animationSpeed={isMotionReduced ? MIN_ANIMATION_DURATION_MS : ANIMATION_DURATION_MS}
           trackOnStyle={styles.track}
           trackOffStyle={styles.track}
         />

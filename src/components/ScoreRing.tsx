@@ -8,7 +8,7 @@ import { useCountUp } from '~/hooks/useCountUp';
 import { colors, getScoreColor } from '~/theme';
 
 const SIZES = {
-  small: { diameter: 44, strokeWidth: 3.5, textVariant: 'captionStrong' },
+  small: { diameter: 46, strokeWidth: 3.5, textVariant: 'labelStrong' },
   large: { diameter: 96, strokeWidth: 7, textVariant: 'figureLarge' },
 } as const;
 

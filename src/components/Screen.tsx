@@ -18,12 +18,15 @@ interface ScreenProps {
 
 export function Screen({ header, children, footer, isScrollable = true }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
+  // Without a footer the content scrolls on under the home indicator, and ends above it.
+  const scrollInset = isScrollable && !footer ? insets.bottom : 0;
   return (
-    <View style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+    <View
+      style={[styles.fill, { paddingTop: insets.top, paddingBottom: insets.bottom - scrollInset }]}>
       <Backdrop />
       {header}
       {isScrollable ? (
-        <ScrollContent>{children}</ScrollContent>
+        <ScrollContent bottomInset={scrollInset}>{children}</ScrollContent>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -3,12 +3,17 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '~/theme';
 
+interface ScrollContentProps {
+  readonly bottomInset?: number;
+  readonly children: ReactNode;
+}
+
 /** A screen's scrolling column, with the standard edge padding and gap. */
-export function ScrollContent({ children }: { readonly children: ReactNode }): ReactNode {
+export function ScrollContent({ bottomInset = 0, children }: ScrollContentProps): ReactNode {
   return (
     <ScrollView
       style={styles.scroll}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom: spacing.lg + bottomInset }]}
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled">
       {children}
@@ -22,6 +27,5 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.md,
     paddingHorizontal: spacing.edge,
-    paddingBottom: spacing.lg,
   },
 });

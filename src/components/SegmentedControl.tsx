@@ -12,8 +12,8 @@ interface SegmentedControlProps<Value> {
   readonly options: readonly { readonly value: Value; readonly label: string }[];
   readonly value: Value | null;
   readonly onChange: (value: Value) => void;
-  /** Segments per row. A segment whose label needs more room takes it, and the rest wrap. */
-  readonly columnCount?: number;
+  /** Sizes each segment to its label, for a control inside a horizontal scroll view. */
+  readonly isSizedToLabels?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -22,10 +22,12 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-  columnCount = options.length,
+  isSizedToLabels,
   style,
 }: SegmentedControlProps<Value>): ReactNode {
   const { haptics } = useServices();
+  // Just under an equal share: a segment with a long label takes more, and the others then wrap.
+  const minSharePct = Math.floor(90 / options.length);
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -40,7 +42,7 @@ export function SegmentedControl<Value extends string | number>({
               haptics.play('selection');
               onChange(option.value);
             }}
-            style={[styles.segment, { minWidth: `${Math.floor(100 / columnCount) - 1}%` }]}>
+            style={[styles.segment, !isSizedToLabels && { minWidth: `${minSharePct}%` }]}>
             <View style={[styles.face, isSelected && styles.selectedFace]}>
               <AppText variant="captionStrong" color={isSelected ? 'primary' : 'muted'} isCentered>
                 {option.label}

@@ -11,6 +11,7 @@ import { Icon } from '~/atoms/Icon';
 import { Touchable, type TouchableProps } from '~/atoms/Touchable';
 import type { SessionRecord } from '~/core/session/types';
 import { useFormat } from '~/hooks/useFormat';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
 interface SessionRowProps extends Pick<
@@ -25,6 +26,7 @@ interface SessionRowProps extends Pick<
 export function SessionRow({ record, isDayShown, ...touchableProps }: SessionRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { session, attempt, clips } = record;
   const createdAt = new Date(session.createdAt);
   const title = format.sessionTitle(record);
@@ -47,7 +49,11 @@ export function SessionRow({ record, isDayShown, ...touchableProps }: SessionRow
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <View style={styles.details}>
-          <AppText variant="caption" color="muted" numberOfLines={2} style={styles.detailsText}>
+          <AppText
+            variant="caption"
+            color="muted"
+            numberOfLines={hasLargeText ? undefined : 1}
+            style={styles.detailsText}>
             {details.join(' · ')}
           </AppText>
           {clips.length > 0 && <Icon name="video-outline" size={18} color="muted" />}

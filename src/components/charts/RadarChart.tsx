@@ -77,7 +77,7 @@ export function RadarChart({ scores }: { readonly scores: Scores }): ReactNode {
           <AppText variant="micro" color="muted" isCentered allowFontScaling={false}>
             {t(`dimension.${dimension}`)}
           </AppText>
-          <AppText variant="label" isCentered allowFontScaling={false}>
+          <AppText variant="labelStrong" isCentered allowFontScaling={false}>
             {scores[dimension]}
           </AppText>
         </View>

@@ -14,8 +14,8 @@ import { useTypography } from '~/hooks/useTypography';
 import { colors } from '~/theme';
 
 const WIDTH = 320;
-const HEIGHT = 120;
-const PLOT = { left: 30, right: 312, top: 10, bottom: 112 };
+const HEIGHT = 112;
+const PLOT = { left: 30, right: 312, top: 10, bottom: 104 };
 const GRID_SCORES = [0, 50, 100];
 
 function getY(score: number): number {
@@ -49,6 +49,13 @@ export function TrendChart({ trend, series }: TrendChartProps): ReactNode {
     first: first.scores[series],
     latest: latest.scores[series],
   });
+
+  function formatAxisDate(date: Date): string {
+    if (!isToday(date)) {
+      return format.shortDate(date);
+    }
+    return isToday(first.createdAt) ? format.time(date) : format.day(date);
+  }
 
   return (
     <View accessible role="img" aria-label={summary}>
@@ -84,7 +91,7 @@ export function TrendChart({ trend, series }: TrendChartProps): ReactNode {
       <View style={[styles.axis, isSinglePoint && styles.centeredAxis]}>
         {axisDates.map((date, index) => (
           <AppText key={index} variant="micro" color="muted">
-            {isToday(date) ? format.time(date) : format.shortDate(date)}
+            {formatAxisDate(date)}
           </AppText>
         ))}
       </View>

@@ -112,7 +112,7 @@ export function ComparisonTable({ attempt, actual }: ComparisonTableProps): Reac
               <AppText variant="caption" style={styles.value}>
                 {actualCells[dimension].shown}
               </AppText>
-              <AppText variant="label" style={styles.score}>
+              <AppText variant="labelStrong" style={styles.score}>
                 {score}
               </AppText>
             </View>

@@ -39,8 +39,9 @@ export function ReadDetails({ result }: { readonly result: ReadResult }): ReactN
           {t('details.margin')}
         </AppText>
         <Figure text={t('details.marginWidth', { amount: format.quantity(max - min, 'offset') })} />
+        <AppText variant="captionStrong">{`${format.aim(min)} – ${format.aim(max)}`}</AppText>
         <AppText variant="caption" color="muted">
-          {t('details.marginRange', { from: format.aim(min), to: format.aim(max) })}
+          {t('details.marginCaption')}
         </AppText>
       </View>
       <Divider />

@@ -16,7 +16,7 @@ const GRID_ROWS = [
   ['frontBack', 'sideSlope', 'uncertainty'],
 ] as const;
 /** The middle column holds the longest label and value. */
-const COLUMN_WEIGHTS = [1, 1.34, 0.8];
+const COLUMN_WEIGHTS = [1.14, 1.32, 0.78];
 
 /** The aim and pace, large, over the other values of a read. Screen readers get one summary. */
 export function ReadSummary({ result }: { readonly result: ReadResult }): ReactNode {
@@ -44,35 +44,21 @@ export function ReadSummary({ result }: { readonly result: ReadResult }): ReactN
 
   return (
     <View accessible aria-label={t('read.summary', values)} style={styles.summary}>
-      <View style={isStacked ? styles.stack : styles.row}>
-        <View style={styles.aim}>
-          <AppText variant="caption" color="muted">
-            {t('read.aim')}
-          </AppText>
-          <View style={styles.headline}>
-            <Figure variant="hero" text={values.aim} color="aim" unitColor="aim" />
-          </View>
-          <AppText variant="caption" color="muted">
-            {values.aimWords}
-          </AppText>
+      <View>
+        <CaptionRow start={t('read.aim')} end={t('read.pace')} />
+        <View style={styles.headline}>
+          <Figure variant="hero" text={values.aim} color="aim" unitColor="aim" style={styles.aim} />
+          <Figure variant="figureLarge" text={values.pace} color="primary" />
         </View>
-        <View style={!isStacked && styles.pace}>
-          <AppText variant="caption" color="muted">
-            {t('read.pace')}
-          </AppText>
-          <View style={[styles.headline, styles.paceHeadline]}>
-            <Figure variant="figureLarge" text={values.pace} color="primary" />
-          </View>
-          <AppText variant="caption" color="muted" style={!isStacked && styles.paceCaption}>
-            {t('read.paceCaption')}
-          </AppText>
-        </View>
+        <CaptionRow start={values.aimWords} end={t('read.paceCaption')} />
       </View>
       <Divider />
       {GRID_ROWS.map((row) => (
         <View key={row[0]} style={isStacked ? styles.stack : styles.row}>
           {row.map((name, columnIndex) => (
-            <View key={name} style={!isStacked && { flex: COLUMN_WEIGHTS[columnIndex] }}>
+            <View
+              key={name}
+              style={!isStacked && [styles.cell, { flex: COLUMN_WEIGHTS[columnIndex] }]}>
               <AppText variant="caption" color="muted">
                 {t(`read.${name}`)}
               </AppText>
@@ -85,14 +71,26 @@ export function ReadSummary({ result }: { readonly result: ReadResult }): ReactN
   );
 }
 
+function CaptionRow({ start, end }: { readonly start: string; readonly end: string }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText variant="caption" color="muted" style={styles.caption}>
+        {start}
+      </AppText>
+      <AppText variant="caption" color="muted" style={[styles.caption, styles.endCaption]}>
+        {end}
+      </AppText>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.xs },
   stack: { gap: spacing.sm },
-  aim: { flexGrow: 1, flexShrink: 1 },
-  pace: { maxWidth: '44%', alignItems: 'flex-end' },
-  headline: { minHeight: 50, justifyContent: 'flex-end' },
-  // Puts the smaller figure on the aim's baseline.
-  paceHeadline: { paddingBottom: 3 },
-  paceCaption: { textAlign: 'right' },
+  cell: { justifyContent: 'space-between' },
+  headline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  aim: { flex: 1 },
+  caption: { flexGrow: 1, flexShrink: 1 },
+  endCaption: { textAlign: 'right' },
 });

@@ -42,13 +42,8 @@ export function ProgressView(): ReactNode {
               </View>
               <RadarChart scores={summary.averages} />
             </Card>
-            <BiasCard bias={bias} />
             <TrendCard trend={summary.trend} />
-            <Button
-              variant="outline"
-              label={t('progress.makeScorecard')}
-              onPress={() => navigation.navigate('Scorecard')}
-            />
+            <BiasCard bias={bias} />
           </>
         ) : (
           <QueryStatus query={progress}>
@@ -65,11 +60,20 @@ export function ProgressView(): ReactNode {
           </QueryStatus>
         )}
       </ScrollContent>
+      {summary && (
+        <Button
+          variant="outline"
+          label={t('progress.makeScorecard')}
+          onPress={() => navigation.navigate('Scorecard')}
+          style={styles.action}
+        />
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  action: { marginHorizontal: spacing.edge, marginTop: spacing.sm, marginBottom: spacing.md },
   radarCard: { paddingVertical: spacing.md },
   radarHeader: {
     flexDirection: 'row',

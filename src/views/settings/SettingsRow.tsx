@@ -30,7 +30,7 @@ export function ControlRow({ title, caption, children }: ControlRowProps): React
 }
 
 interface ActionRowProps {
-  readonly icon: IconName;
+  readonly icon?: IconName;
   readonly title: string;
   readonly value?: string;
   readonly isDestructive?: boolean;
@@ -49,7 +49,7 @@ export function ActionRow({
       aria-label={value === undefined ? title : `${title}, ${value}`}
       onPress={onPress}
       style={styles.row}>
-      <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'primary'} />}
       <View style={[styles.fill, styles.wrapping]}>
         <AppText variant="label" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -65,7 +65,6 @@ export function SettingsView({ onBack }: { readonly onBack?: () => void }): Reac
           </ControlRow>
           <Divider />
           <ActionRow
-            icon="translate"
             title={t('settings.language')}
             value={language ? LANGUAGE_NAMES[language] : t('settings.followSystem')}
             onPress={() => navigation.navigate('Language')}
