@@ -26,7 +26,7 @@ interface ResultCardProps {
   readonly result: ReadResult;
   readonly isExpanded: boolean;
   readonly onExpandedChange: (isExpanded: boolean) => void;
-  readonly actions: ReactNode;
+  readonly footer: ReactNode;
 }
 
 /** The read's main values. Dragging the card up, or pressing its handle, reveals the details. */
@@ -34,7 +34,7 @@ export function ResultCard({
   result,
   isExpanded,
   onExpandedChange,
-  actions,
+  footer,
 }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const [detailsHeight, setDetailsHeight] = useState(0);
@@ -61,33 +61,35 @@ export function ResultCard({
   }
 
   return (
-    <HudPanel footer={actions} style={styles.card}>
-      <GestureDetector gesture={createDragGesture()}>
-        <View collapsable={false} style={styles.summary}>
-          <ReadSummary result={result} />
-          <Touchable
-            aria-label={t(isExpanded ? 'result.hideDetails' : 'result.showDetails')}
-            aria-expanded={isExpanded}
-            onPress={() => onExpandedChange(!isExpanded)}
-            style={styles.handle}>
-            <View style={styles.grip} />
-          </Touchable>
-        </View>
-      </GestureDetector>
-      <Animated.View aria-hidden={!isExpanded} style={[styles.reveal, revealStyle]}>
-        <View
-          onLayout={({ nativeEvent }) => setDetailsHeight(nativeEvent.layout.height)}
-          style={styles.details}>
-          <Divider />
-          <ReadDetails result={result} />
-        </View>
-      </Animated.View>
+    <HudPanel footer={footer} style={styles.card}>
+      <View>
+        <GestureDetector gesture={createDragGesture()}>
+          <View collapsable={false} style={styles.summary}>
+            <ReadSummary result={result} />
+            <Touchable
+              aria-label={t(isExpanded ? 'result.hideDetails' : 'result.showDetails')}
+              aria-expanded={isExpanded}
+              onPress={() => onExpandedChange(!isExpanded)}
+              style={styles.handle}>
+              <View style={styles.grip} />
+            </Touchable>
+          </View>
+        </GestureDetector>
+        <Animated.View aria-hidden={!isExpanded} style={[styles.reveal, revealStyle]}>
+          <View
+            onLayout={({ nativeEvent }) => setDetailsHeight(nativeEvent.layout.height)}
+            style={styles.details}>
+            <Divider />
+            <ReadDetails result={result} />
+          </View>
+        </Animated.View>
+      </View>
     </HudPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: 0, gap: spacing.xs },
+  card: { paddingTop: 0 },
   summary: { paddingTop: spacing.lg, paddingHorizontal: spacing.xs },
   handle: {
     position: 'absolute',
@@ -110,7 +112,7 @@ const styles = StyleSheet.create({
     left: spacing.xs,
     right: spacing.xs,
     gap: spacing.md,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.md,
     paddingBottom: spacing.sm,
   },
 });

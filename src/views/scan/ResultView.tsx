@@ -9,7 +9,6 @@ import { CloseButton } from '~/components/hud/CloseButton';
 import { FollowUpChips } from '~/components/hud/FollowUpChips';
 import { HeatmapControls } from '~/components/hud/HeatmapControls';
 import { HudLayout } from '~/components/hud/HudLayout';
-import { HudPanel } from '~/components/hud/HudPanel';
 import { NoticeList } from '~/components/hud/NoticeList';
 import { RecordedClipSheet } from '~/components/hud/RecordedClipSheet';
 import { RecordingTimer } from '~/components/hud/RecordingTimer';
@@ -106,24 +105,29 @@ export function ResultView({
     </View>
   );
 
+  // The controls take the place of the actions, so that the card covers no more of the green.
+  const controls = (
+    <View style={styles.controls}>
+      <View style={styles.control}>
+        {openPanel === 'stimp' ? <StimpControl /> : <HeatmapControls heatmap={heatmap} />}
+      </View>
+      <IconButton
+        icon="check"
+        label={t('common.done')}
+        color="primary"
+        onPress={() => setOpenPanel(null)}
+      />
+    </View>
+  );
+
   return (
     <HudLayout topBar={topBar} notices={<NoticeList />}>
-      {openPanel === null && <FollowUpChips session={session} onNextPutt={onNextPutt} />}
-      {openPanel === 'stimp' && (
-        <HudPanel style={styles.settingsPanel}>
-          <StimpControl />
-        </HudPanel>
-      )}
-      {openPanel === 'heatmap' && (
-        <HudPanel style={styles.settingsPanel}>
-          <HeatmapControls heatmap={heatmap} />
-        </HudPanel>
-      )}
+      {openPanel !== 'details' && <FollowUpChips session={session} onNextPutt={onNextPutt} />}
       <ResultCard
         result={read.result}
         isExpanded={openPanel === 'details'}
         onExpandedChange={(isExpanded) => setOpenPanel(isExpanded ? 'details' : null)}
-        actions={actions}
+        footer={openPanel === 'stimp' || openPanel === 'heatmap' ? controls : actions}
       />
       <RecordedClipSheet storedClip={recording.storedClip} onClose={recording.dismissClip} />
     </HudLayout>
@@ -132,7 +136,8 @@ export function ResultView({
 
 const styles = StyleSheet.create({
   spacer: { flex: 1, pointerEvents: 'none' },
-  settingsPanel: { flexShrink: 0, paddingVertical: spacing.sm },
+  controls: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  control: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   action: { flexGrow: 1, minHeight: 48 },
 });

@@ -15,6 +15,7 @@ import { useScan } from '~/contexts/ScanContext';
 import { useSettings } from '~/contexts/SettingsContext';
 import type { MarkerKind } from '~/core/detection/types';
 import { canCompute, getGuidance, type Guidance } from '~/core/scan/guidance';
+import { getPlacedMarkers } from '~/core/scan/scanState';
 import { useDistanceLimitText } from '~/hooks/scan/useDistanceLimitText';
 import type { HeatmapControl } from '~/hooks/scan/useHeatmap';
 import { useMarkerLabels } from '~/hooks/scan/useMarkerLabels';
@@ -59,7 +60,7 @@ export function ScanningView({ heatmap }: { readonly heatmap: HeatmapControl }):
 
   return (
     <>
-      <Crosshair />
+      {(isMarking || getPlacedMarkers(state.markers) === null) && <Crosshair />}
       {isMarking && <MarkingSurface onTap={(x, y) => controller.markAt(x, y)} />}
       <HudLayout
         topBar={
