@@ -1,8 +1,10 @@
 import type { ParseKeys } from 'i18next';
 import type { Browser, Locator, Page } from 'playwright-core';
 
+import { AR_CANVAS_ID, PAUSE_KEY } from '../dev/preview/controls';
 import type { ScenarioName } from '../dev/preview/scenarios';
 
+import type { SessionMode } from '~/core/session/types';
 import { i18n } from '~/i18n/i18n';
 import { FALLBACK_LANGUAGE, type Language } from '~/i18n/languages';
 
@@ -18,11 +20,14 @@ export interface AppPageOptions {
   readonly scale?: number;
 }
 
+type Point = readonly [x: number, y: number];
 type Role = Parameters<Page['getByRole']>[0];
 
 /** The first page load waits for Metro's cold build, and a scan runs slowly on a busy machine. */
 const LOAD_TIMEOUT_MS = 600_000;
-const ACTION_TIMEOUT_MS = 180_000;
+const ACTION_TIMEOUT_MS = 120_000;
+const LAYOUT_DELAY_MS = 200;
+const DEFAULT_SIZE: Size = { width: 390, height: 844 };
 
 /** One tab of the dev entry. It finds controls by role and by the key of their text. */
 export class AppPage {
@@ -40,7 +45,7 @@ export class AppPage {
   }
 
   static async open(browser: Browser, options: AppPageOptions): Promise<AppPage> {
-    const { url, scenario = 'default', size = { width: 390, height: 844 }, scale = 1 } = options;
+    const { url, scenario = 'default', size = DEFAULT_SIZE, scale = 1 } = options;
     const page = await browser.newPage({
       viewport: size,
       deviceScaleFactor: scale,
@@ -68,8 +73,17 @@ export class AppPage {
     return i18n.t(key, { lng: this.language, replace: values });
   }
 
+  /** The topmost control with this name, alone or followed by a value, as in "Language, Deutsch". */
   findControl(key: ParseKeys, role: Role = 'button'): Locator {
-    return this.page.getByRole(role, { name: this.translate(key), exact: true }).last();
+    const name = this.translate(key);
+    return this.page
+      .getByRole(role, { name, exact: true })
+      .or(this.page.getByRole(role, { name: `${name}, ` }))
+      .last();
+  }
+
+  findSessionRow(mode: SessionMode): Locator {
+    return this.page.getByRole('button', { name: this.translate(`mode.${mode}`) }).first();
   }
 
   /** Waits until the control is enabled, then presses it. */
@@ -79,5 +93,55 @@ export class AppPage {
 
   waitForText(key: ParseKeys): Promise<void> {
     return this.page.getByText(this.translate(key)).filter({ visible: true }).first().waitFor();
+  }
+
+  /** Positions are fractions of the window, from (0, 0) at its top left. */
+  async drag(from: Point, to: Point): Promise<void> {
+    const { mouse } = this.page;
+    await mouse.move(...this.toPixels(from));
+    await mouse.down();
+    await mouse.move(...this.toPixels(to), { steps: 8 });
+    await mouse.up();
+  }
+
+  tap(point: Point): Promise<void> {
+    return this.page.mouse.click(...this.toPixels(point));
+  }
+
+  async scrollToEnd(): Promise<void> {
+    await this.page.mouse.move(...this.toPixels([0.5, 0.6]));
+    await this.page.mouse.wheel(0, 10_000);
+  }
+
+  /** Sends the app to the background and back. A headless tab is never hidden by itself. */
+  async switchAppAndReturn(): Promise<void> {
+    for (const state of ['hidden', 'visible']) {
+      await this.page.evaluate((value) => {
+        Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+        document.dispatchEvent(new Event('visibilitychange'));
+      }, state);
+    }
+  }
+
+  togglePause(): Promise<void> {
+    return this.page.keyboard.press(PAUSE_KEY);
+  }
+
+  waitForWalkEnd(): Promise<void> {
+    return this.page.locator(`#${AR_CANVAS_ID}[data-walking=false]`).waitFor({ state: 'attached' });
+  }
+
+  /** Waits for fonts, layout and the AR view to catch up with the last change. */
+  async waitUntilDrawn(): Promise<void> {
+    await this.page.waitForTimeout(LAYOUT_DELAY_MS);
+    await this.page.evaluate(() =>
+      document.fonts.ready.then(() => new Promise(requestAnimationFrame))
+    );
+    await this.page.locator(`#${AR_CANVAS_ID}[data-current=false]`).waitFor({ state: 'detached' });
+  }
+
+  private toPixels([x, y]: Point): [number, number] {
+    const { width, height } = this.page.viewportSize() ?? DEFAULT_SIZE;
+    return [x * width, y * height];
   }
 }

@@ -1,7 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import { toCanvas } from 'html-to-image';
 
-import { AR_CANVAS_ID } from './createPreviewArView';
+import { AR_CANVAS_ID } from './controls';
 import { createContext2d } from './rendering/canvas';
 
 import { MAX_CLIP_DURATION_S } from '~/services/ScreenRecorder';

@@ -1,5 +1,6 @@
 import type { CSSProperties, ReactElement } from 'react';
 
+import { PAUSE_KEY } from './controls';
 import { SCENARIOS, type ScenarioName } from './scenarios';
 
 import { colors, radii, spacing } from '~/theme';
@@ -17,7 +18,8 @@ export function DesktopPage({ scenarioName }: { scenarioName: ScenarioName }): R
       <nav aria-label="Scenarios" style={styles.picker}>
         <h1 style={styles.heading}>Simulated phone</h1>
         <p style={styles.note}>
-          The camera walks the putt by itself. Drag the green to look around.
+          The camera walks the putt by itself. Drag the green to look around, and press {PAUSE_KEY}{' '}
+          to pause the walk.
         </p>
         <div style={styles.links}>
           {Object.entries(SCENARIOS).map(([name, { description }]) => (

@@ -15,6 +15,8 @@ import type { Unsubscribe } from '~/services/subscription';
 
 const FRAME_INTERVAL_S = 1 / FRAME_RATE_HZ;
 const INITIALIZATION_MS = 800;
+/** The sensor model's age at the first frame, when its initial tilt has mostly decayed. */
+const WARM_UP_S = 3;
 const SENSOR_SEED = 1;
 const PHONE_BIAS: PhoneBias = { rangeBias: -0.004, rollBias: 0.001 };
 
@@ -42,7 +44,6 @@ export class PreviewFrameSource implements FrameSource {
   private session: AbortController | null = null;
   private availability: ScannerAvailability;
   private pendingFault: Scenario['trackingFault'];
-  private previousPose: Pose = [];
 
   constructor(private readonly dependencies: Dependencies) {
     this.availability = dependencies.scenario.availability ?? 'available';
@@ -91,6 +92,10 @@ export class PreviewFrameSource implements FrameSource {
 
     while (!signal.aborted && state !== 'failed') {
       const interval = sleep(1000 * FRAME_INTERVAL_S);
+      if (camera.isPaused) {
+        await interval;
+        continue;
+      }
       const nextState = this.getNextState(state);
       if (nextState !== state) {
         state = nextState;
@@ -120,12 +125,10 @@ export class PreviewFrameSource implements FrameSource {
     const { camera, captureColor, scenario } = this.dependencies;
     camera.advance(FRAME_INTERVAL_S);
     const pose = camera.getSensorPose();
-    // Colour frames are costly, and detection needs them only while the camera holds on an object.
-    const isStill = pose.every((element, index) => element === this.previousPose[index]);
-    this.previousPose = pose;
     const captured = {
-      ...sensor.captureFrame(pose, camera.timeS),
-      color: isStill ? captureColor(pose) : null,
+      ...sensor.captureFrame(pose, WARM_UP_S + camera.timeS),
+      // Colour frames are costly, and detection needs them only while the camera holds still.
+      color: camera.isMoving ? null : captureColor(pose),
     };
     const frame = scenario.alterFrame?.(captured) ?? captured;
     await Promise.all(Array.from(this.frameListeners, (listener) => listener(frame)));

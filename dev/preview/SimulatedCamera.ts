@@ -25,6 +25,8 @@ const SENSOR_TO_VIEW = new THREE.Matrix4().makeBasis(
 export class SimulatedCamera {
   /** The pose and projection of the AR view, as of the last `update`. */
   readonly view = new THREE.PerspectiveCamera(VERTICAL_FOV_DEG, 1, 0.1, 150);
+  /** While true, the frame source does not advance the walk. */
+  isPaused = false;
   private walk: readonly Keyframe[] = [];
   private viewHeight = 1;
   private dragRad = { yaw: 0, pitch: 0 };
@@ -47,11 +49,20 @@ export class SimulatedCamera {
     return this.timeS < this.walk[this.walk.length - 1].timeS;
   }
 
+  /** True while the walk changes the pose from one step to the next. */
+  get isMoving(): boolean {
+    const [from, to] = [this.step.startS, this.timeS].map((timeS) => sampleWalk(this.walk, timeS));
+    return !this.isPaused && this.isWalking && (from.z !== to.z || from.yawRad !== to.yawRad);
+  }
+
   get isDragged(): boolean {
     return this.dragRad.yaw !== 0 || this.dragRad.pitch !== 0;
   }
 
   setViewSize(width: number, height: number): void {
+    if (height === this.viewHeight && width / height === this.view.aspect) {
+      return;
+    }
     const insets = getSafeAreaInsets(height);
     this.viewHeight = height;
     this.view.aspect = width / height;

@@ -2,7 +2,7 @@ import type { Scene } from '../simulation/scene';
 
 import type { GroundPoint } from '~/core/geometry/types';
 
-/** A putt from the origin toward -z, so that +x is the golfer's right. */
+/** A putt from the origin toward -z, so that +x is to the right. Undulations add to the slopes. */
 export interface PuttLayout {
   readonly distanceM: number;
   readonly frontBackSlopePct: number;
@@ -16,15 +16,17 @@ export interface Course extends Scene {
 
 export const DEFAULT_LAYOUT: PuttLayout = {
   distanceM: 4.2,
-  frontBackSlopePct: 1.2,
-  sideSlopePct: 1.9,
+  frontBackSlopePct: 1,
+  sideSlopePct: 1.2,
 };
 
 /** The overall slope levels out beyond about this distance, which keeps the horizon level. */
 const SLOPE_EXTENT_M = 12;
 
+/** A mound to the left of the line, and a gentle wave across the whole green. */
 function computeUndulationM(x: number, z: number): number {
-  return 0.009 * Math.sin(0.9 * x + 0.5 * z + 4) + 0.006 * Math.sin(0.5 * x - 1.1 * z + 0.6);
+  const moundM = 0.03 * Math.exp(-((x + 1.3) ** 2 + 0.6 * (z + 1.5) ** 2) / 2);
+  return moundM + 0.004 * Math.sin(0.9 * x + 0.8 * z + 3);
 }
 
 export function createCourse({ distanceM, frontBackSlopePct, sideSlopePct }: PuttLayout): Course {

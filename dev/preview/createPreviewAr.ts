@@ -1,5 +1,6 @@
 import { PreviewFrameSource } from './PreviewFrameSource';
 import { SimulatedCamera } from './SimulatedCamera';
+import { PAUSE_KEY } from './controls';
 import { createCourse, DEFAULT_LAYOUT } from './course';
 import { createPreviewArView } from './createPreviewArView';
 import { GreenRenderer } from './rendering/GreenRenderer';
@@ -34,6 +35,11 @@ export function createPreviewAr(
   const course = createCourse({ ...DEFAULT_LAYOUT, ...scenario.layout });
   const camera = new SimulatedCamera(course, window.innerWidth, window.innerHeight);
   const arScene = new PreviewArScene();
+  window.addEventListener('keydown', ({ key }) => {
+    if (key === PAUSE_KEY) {
+      camera.isPaused = !camera.isPaused;
+    }
+  });
 
   // WebGL is slow to start, and most screens do not need it.
   let renderer: GreenRenderer | undefined;

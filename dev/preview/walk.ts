@@ -21,9 +21,11 @@ export const CAMERA_HEIGHT_M = 1.4;
 /** That of an iPhone's AR camera in portrait. */
 export const VERTICAL_FOV_DEG = 67;
 
-const WALKING_SPEED_MPS = 1.15;
+const WALKING_SPEED_MPS = 1.1;
 const TURN_RATE_RAD_PER_S = MathUtils.degToRad(85);
 const HOLD_DURATION_S = 2;
+/** Fixed, so that resizing the window does not change when the walk ends. */
+const ADDRESS_DURATION_S = 2.6;
 const WALKING_PITCH_RAD = MathUtils.degToRad(46);
 /** The golfer walks this far to the right of the line, turned toward it. */
 const SIDE_OFFSET_M = 0.4;
@@ -76,7 +78,6 @@ export function createWalk(course: Course, framing: Framing): Keyframe[] {
     { ...outbound, z: hole.z + 0.2 },
     { ...inbound, z: hole.z - 1.2 },
     { ...inbound, z: ball.z - 0.4 },
-    findAddressViewpoint(course, framing),
   ];
 
   const keyframes = [{ ...atBall, timeS: 0 }];
@@ -88,7 +89,8 @@ export function createWalk(course: Course, framing: Framing): Keyframe[] {
     );
     keyframes.push({ ...viewpoint, timeS: previous.timeS + (travelTimeS || HOLD_DURATION_S) });
   }
-  return keyframes;
+  const timeS = keyframes[keyframes.length - 1].timeS + ADDRESS_DURATION_S;
+  return [...keyframes, { ...findAddressViewpoint(course, framing), timeS }];
 }
 
 /** Stays at the last keyframe once `timeS` has passed it. */

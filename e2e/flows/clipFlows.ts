@@ -1,0 +1,48 @@
+import { createScrollStep, recordClip, scanAndCompute } from './steps';
+import type { Flow } from './types';
+
+export const CLIP_FLOWS: readonly Flow[] = [
+  {
+    scenario: 'photos-denied',
+    steps: [
+      { name: 'clip-saved', enter: (app) => scanAndCompute(app).then(() => recordClip(app)) },
+      {
+        name: 'clip-photos-denied',
+        async refresh(app) {
+          await app.press('clip.saveToPhotos');
+          await app.waitForText('clip.denied');
+        },
+      },
+      {
+        name: 'recording',
+        async enter(app) {
+          await app.press('common.close');
+          await app.press('recording.record', 'switch');
+          await app.page.getByRole('timer').waitFor();
+        },
+      },
+      {
+        ...createScrollStep('session-clips'),
+        async enter(app) {
+          await app.press('scan.close');
+          await app.press('tabs.history', 'tab');
+          await app.findSessionRow('read').click();
+          await app.waitForText('clip.title');
+        },
+      },
+    ],
+  },
+  {
+    scenario: 'disk-full',
+    steps: [
+      {
+        name: 'clip-disk-full',
+        async enter(app) {
+          await scanAndCompute(app);
+          await app.press('recording.record', 'switch');
+          await app.waitForText('recording.diskFull');
+        },
+      },
+    ],
+  },
+];
