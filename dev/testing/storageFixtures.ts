@@ -70,9 +70,8 @@ export function createStorageHarness(
   return { storage, sessions: storage.sessions, keyValues, files };
 }
 
-/** Saves the read sessions `s0` to `s<count - 1>` after the query that a launch makes. */
+/** Saves the read sessions `s0` to `s<count - 1>`. */
 export async function saveRecords(sessions: SessionStore, count: number): Promise<void> {
-  await sessions.loadPage({ limit: 1 });
   for (let minute = 0; minute < count; minute += 1) {
     await sessions.save(createRecord(minute));
   }

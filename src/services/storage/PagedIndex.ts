@@ -55,21 +55,22 @@ export class PagedIndex {
     return entries.slice(0, limit);
   }
 
-  add(entry: string): Promise<void> {
+  /** Resolves to false when the index is invalid. */
+  add(entry: string): Promise<boolean> {
     return this.updatePage(entry, (page) => [...new Set(page).add(entry)].sort());
   }
 
-  remove(entry: string): Promise<void> {
-    return this.updatePage(entry, (page) => page.filter((other) => other !== entry));
+  async remove(entry: string): Promise<void> {
+    await this.updatePage(entry, (page) => page.filter((other) => other !== entry));
   }
 
-  /** `entries` is ascending. The index is invalid until the last write has succeeded. */
+  /** `entries` is ascending and not empty. The index is invalid until the last write has succeeded. */
   async replaceAll(entries: readonly string[]): Promise<void> {
     await this.invalidate();
     const keys = await this.storage.getAllKeys();
     await this.storage.remove(keys.filter((key) => key.startsWith(INDEX_PAGE_KEY_PREFIX)));
     const lowerBounds: string[] = [];
-    for (let start = 0; start === 0 || start < entries.length; start += SPLIT_ENTRY_COUNT) {
+    for (let start = 0; start < entries.length; start += SPLIT_ENTRY_COUNT) {
       const lowerBound = start === 0 ? FIRST_LOWER_BOUND : entries[start];
       lowerBounds.push(lowerBound);
       await this.writePage(lowerBound, entries.slice(start, start + SPLIT_ENTRY_COUNT));
@@ -77,15 +78,17 @@ export class PagedIndex {
     await this.writeRoot(lowerBounds);
   }
 
-  private async updatePage(entry: string, update: (page: string[]) => string[]): Promise<void> {
+  private async updatePage(entry: string, update: (page: string[]) => string[]): Promise<boolean> {
     const lowerBounds = await this.readRoot();
     if (lowerBounds === null) {
-      return this.invalidate();
+      await this.invalidate();
+      return false;
     }
     const pageIndex = findPageIndex(lowerBounds, entry);
     const storedPage = await this.readPage(lowerBounds, pageIndex);
     if (storedPage === null) {
-      return this.invalidate();
+      await this.invalidate();
+      return false;
     }
     const page = update(storedPage);
     if (page.length > MAX_PAGE_ENTRY_COUNT) {
@@ -97,6 +100,7 @@ export class PagedIndex {
     // value from its cache, so a read does not prove that a value is on disk.
     await this.writeRoot(lowerBounds);
     await this.writePage(lowerBounds[pageIndex], page);
+    return true;
   }
 
   /** Keeps an index that missed an update from becoming valid again when a read error passes. */

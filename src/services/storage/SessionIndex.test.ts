@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_PAGE_ENTRY_COUNT } from './PagedIndex';
 import { getIndexPageKey, getSessionKey, INDEX_ROOT_KEY } from './keys';
@@ -45,7 +45,7 @@ test('pages list the saved sessions newest first after any order of saves and re
   );
   await fc.assert(
     fc.asyncProperty(operations, fc.integer({ min: 5, max: 250 }), async (steps, limit) => {
-      const { sessions } = await createHarnessWithRecords(0);
+      const { sessions } = createStorageHarness();
       const saved = new Set<number>();
       for (const { minute, isRemoval } of steps) {
         if (isRemoval) {
@@ -69,7 +69,7 @@ test('pages list the saved sessions newest first after any order of saves and re
 });
 
 test('paging separates sessions of the same millisecond', async () => {
-  const { sessions } = await createHarnessWithRecords(0);
+  const { sessions } = createStorageHarness();
   const record = createRecord(0);
   for (const id of ['a', 'b', 'c']) {
     await sessions.save({ ...record, session: { ...record.session, id } });

@@ -38,8 +38,12 @@ export class SessionIndex {
     this.pages = new PagedIndex(storage);
   }
 
-  add(session: SessionHeader): Promise<void> {
-    return this.pages.add(getEntry(session));
+  /** The first session of an install creates the index, through a rebuild. */
+  async add(session: SessionHeader): Promise<void> {
+    const entry = getEntry(session);
+    if (!(await this.pages.add(entry))) {
+      await this.rebuild([entry]);
+    }
   }
 
   remove(session: SessionHeader): Promise<void> {
@@ -64,22 +68,24 @@ export class SessionIndex {
   }
 
   /** Resolves to the entries of all readable records, whether or not they could be stored. */
-  private async rebuild(): Promise<string[]> {
-    const { entries, readErrors } = await this.scanRecords();
+  private async rebuild(newEntries: readonly string[] = []): Promise<string[]> {
+    const { storedEntries, readErrors } = await this.scanRecords();
+    const entries = [...new Set([...storedEntries, ...newEntries])].sort();
+    if (entries.length === 0 && readErrors.length > 0) {
+      throw new Error('Cannot rebuild the index: no record is readable', { cause: readErrors[0] });
+    }
     // An index that lacks an unreadable record would hide it after the read error has passed.
-    if (readErrors.length === 0) {
+    if (entries.length > 0 && readErrors.length === 0) {
       // History stays readable on a full disk. The next query tries the write again.
       await this.pages.replaceAll(entries).catch(() => {});
-    } else if (entries.length === 0) {
-      throw new Error('Cannot rebuild the index: no record is readable', { cause: readErrors[0] });
     }
     return entries;
   }
 
-  private async scanRecords(): Promise<{ entries: string[]; readErrors: unknown[] }> {
+  private async scanRecords(): Promise<{ storedEntries: string[]; readErrors: unknown[] }> {
     const allKeys = await this.storage.getAllKeys();
     const keys = allKeys.filter((key) => key.startsWith(SESSION_KEY_PREFIX));
-    const entries: string[] = [];
+    const storedEntries: string[] = [];
     const readErrors: unknown[] = [];
     for (let start = 0; start < keys.length; start += REBUILD_BATCH_SIZE) {
       const headers = await Promise.all(
@@ -89,12 +95,12 @@ export class SessionIndex {
       );
       for (const header of headers) {
         if (header.status === 'valid') {
-          entries.push(getEntry(header.value.session));
+          storedEntries.push(getEntry(header.value.session));
         } else if (header.status === 'unreadable') {
           readErrors.push(header.error);
         }
       }
     }
-    return { entries: entries.sort(), readErrors };
+    return { storedEntries, readErrors };
   }
 }

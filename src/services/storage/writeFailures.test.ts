@@ -15,11 +15,11 @@ type Operation = (harness: StorageHarness) => Promise<unknown>;
 
 const RECORDING = { fileUri: 'file:///cache/take.mp4', durationS: 9, diskFull: false };
 
-/** `s0` and `s1` each have one clip. */
+/** The first two sessions have one clip each. */
 async function createHarness(sessionCount: number): Promise<StorageHarness> {
   const harness = createStorageHarness();
   await saveRecords(harness.sessions, sessionCount);
-  for (const id of ['s0', 's1']) {
+  for (const id of ['s0', 's1'].slice(0, sessionCount)) {
     harness.files.contents.set(RECORDING.fileUri, `clip of ${id}`);
     await harness.sessions.addClip(id, RECORDING);
   }
@@ -33,14 +33,18 @@ function relaunch({ keyValues, files }: StorageHarness): StorageHarness {
   return createStorageHarness(new FakeKeyValueStorage(new Map(keyValues.values)), copiedFiles);
 }
 
+function setWriteFailure({ keyValues, files }: StorageHarness, shouldFail: () => boolean): void {
+  keyValues.shouldFailWrite = shouldFail;
+  files.shouldFailWrite = shouldFail;
+}
+
 /** Fails the write at `stepIndex` and every later one, as a crash does. */
 async function interruptAt(initial: StorageHarness, operation: Operation, stepIndex: number) {
   const harness = relaunch(initial);
   let writeCount = 0;
-  harness.keyValues.shouldFailWrite = harness.files.shouldFailWrite = () =>
-    writeCount++ >= stepIndex;
+  setWriteFailure(harness, () => writeCount++ >= stepIndex);
   const [{ status }] = await Promise.allSettled([operation(harness)]);
-  harness.keyValues.shouldFailWrite = harness.files.shouldFailWrite = failNever;
+  setWriteFailure(harness, failNever);
   return { harness, isInterrupted: writeCount > stepIndex, isRejected: status === 'rejected' };
 }
 
@@ -69,6 +73,7 @@ async function expectConsistency(harness: StorageHarness): Promise<void> {
 }
 
 describe.each([
+  { name: 'the first save', sessionCount: 0, stepCount: 5 },
   { name: 'a save', sessionCount: 3, stepCount: 3 },
   { name: 'a save that splits an index page', sessionCount: MAX_PAGE_ENTRY_COUNT, stepCount: 4 },
 ])('$name', ({ sessionCount, stepCount }) => {
