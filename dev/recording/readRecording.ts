@@ -15,15 +15,15 @@ export interface Recording {
   readFrames(): Generator<SensorFrame>;
 }
 
-type ImageKind = 'depth' | 'confidence';
+export type ImageKind = 'depth' | 'confidence';
 
-const BIT_DEPTHS: Record<ImageKind, number> = { depth: 16, confidence: 8 };
+export const BIT_DEPTHS = { depth: 16, confidence: 8 } as const;
 /** The intrinsics describe the 1920x1440 colour image. */
-const COLOR_PIXELS_PER_DEPTH_PIXEL = 7.5;
+export const COLOR_PIXELS_PER_DEPTH_PIXEL = 7.5;
 const FRAME_NUMBER_DIGIT_COUNT = 6;
 const MAX_CONFIDENCE = 2;
 
-function getImagePath(directory: string, kind: ImageKind, frameNumber: number): string {
+export function getImagePath(directory: string, kind: ImageKind, frameNumber: number): string {
   return join(
     directory,
     kind,

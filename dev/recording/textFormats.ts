@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
-import { Matrix4, Quaternion } from 'three';
+import { Matrix4 } from 'three/src/math/Matrix4.js';
+import { Quaternion } from 'three/src/math/Quaternion.js';
 import { z } from 'zod';
 
 import type { Putt } from '../simulation/readPuttFromFrames';

@@ -19,8 +19,11 @@ const COLUMN_COUNT = DEPTH_WIDTH / STRIDE_PX + 1;
 const ROW_COUNT = DEPTH_HEIGHT / STRIDE_PX + 1;
 /** Ground beyond this depth gives no measurement. */
 const MAX_DEPTH_M = 8;
-/** Each iteration multiplies the error, which starts at a few millimetres, by about 0.03. */
-const RAYCAST_ITERATION_COUNT = 2;
+/**
+ * A fixed-point iteration multiplies the height error by about 0.03. One suffices after an
+ * extrapolation from two nodes, and the first two nodes of a row take this many.
+ */
+const INITIAL_ITERATION_COUNT = 3;
 /** Each row of pixels reads this table at a random offset, which is faster than drawing values. */
 const PIXEL_NOISE_TABLE_LENGTH = 8192;
 
@@ -45,8 +48,9 @@ function castLatticeRays(
 
   for (let row = 0; row < ROW_COUNT; row++) {
     const imageY = (row * STRIDE_PX - cy) / fy;
-    // In portrait the last column is the nearest, and each node starts from its neighbour's result.
+    // In portrait the last column is the nearest, so the row is cast from there.
     let dropM = cameraHeightM;
+    let dropIncrementM = 0;
     for (let column = COLUMN_COUNT - 1; column >= 0; column--) {
       const imageX = (column * STRIDE_PX - cx) / fx;
       const rayX = pose[0] * imageX + pose[4] * imageY + pose[8];
@@ -57,12 +61,15 @@ function castLatticeRays(
         inverseDepths[nodeIndex] = rayDown / dropM;
         continue;
       }
-      const iterationCount = RAYCAST_ITERATION_COUNT + (column === COLUMN_COUNT - 1 ? 1 : 0);
+      const iterationCount = column < COLUMN_COUNT - 2 ? 1 : INITIAL_ITERATION_COUNT;
+      const previousDropM = dropM;
+      dropM += dropIncrementM;
       for (let iteration = 0; iteration < iterationCount; iteration++) {
         const trialDepthM = dropM / rayDown;
         dropM =
           cameraY - green.getHeight(cameraX + rayX * trialDepthM, cameraZ + rayZ * trialDepthM);
       }
+      dropIncrementM = dropM - previousDropM;
       const depthM = dropM / rayDown;
       const rangeM = depthM * Math.sqrt(rayX * rayX + rayDown * rayDown + rayZ * rayZ);
       const heightErrorM =
