@@ -1,6 +1,6 @@
 import type { MeshBuilder } from './MeshBuilder';
 import { mixColors, OUTLINE_COLOR, parseHexColor, WHITE } from './color';
-import { createAimFrame, getAimPoint, getPacePoint } from './getAimPoint';
+import { createAimFrame, getAimPoint, getPacePoint, sampleAimLine } from './getAimPoint';
 import { overlayPalette } from './palette';
 import { addRingWall, addSolid } from './solids';
 import {
@@ -12,8 +12,6 @@ import {
   getLineWidthM,
   type StrokeProfile,
 } from './strokes';
-import { toGroundPoint } from '../geometry/ground';
-import { drapePoints } from '../putt/drapePoints';
 import type { PuttRead } from '../putt/types';
 import type { TerrainGrid } from '../terrain/types';
 
@@ -58,17 +56,15 @@ function addDashes(
   [startM, endM]: readonly [number, number],
   profile: StrokeProfile
 ): void {
-  const frame = createAimFrame(read);
-  // Begins at the ball, so that dashes beyond the scan take the height of its edge.
-  const points = [frame.origin];
+  const distancesM = [];
   for (let alongM = startM; alongM < endM;) {
     const periodM = NEAR_DASH_PERIOD_M + DASH_PERIOD_PER_METRE * alongM;
     const dashEndM = Math.min(alongM + DASH_SHARE * periodM, endM);
-    points.push(toGroundPoint(frame, alongM, 0), toGroundPoint(frame, dashEndM, 0));
+    distancesM.push(alongM, dashEndM);
     alongM += periodM;
   }
-  const ends = drapePoints(grid, points, read.ball.y);
-  for (let index = 1; index < ends.length; index += 2) {
+  const ends = sampleAimLine(grid, read, distancesM);
+  for (let index = 0; index < ends.length; index += 2) {
     addRibbon(builder, [ends[index], ends[index + 1]], profile, read.ball, AIM_LINE_WIDTH_SCALE);
   }
 }

@@ -5,7 +5,7 @@ import { addRibbon, addRing, createGlowProfile, getLineWidthM } from './strokes'
 import type { OverlayMesh } from './types';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
-import { drapePoints } from '../putt/drapePoints';
+import { drapePoints } from '../putt/sampleSurface';
 import type { AimTrial } from '../putt/types';
 import type { TerrainGrid } from '../terrain/types';
 

@@ -12,8 +12,8 @@ import {
 import type { OverlayMesh } from './types';
 import type { Marker, Markers } from '../detection/types';
 import { getGroundDistanceM } from '../geometry/ground';
-import { drapePoints } from '../putt/drapePoints';
 import { MAX_DISTANCE_M } from '../putt/limits';
+import { drapePoints } from '../putt/sampleSurface';
 import type { TerrainGrid } from '../terrain/types';
 
 const PLACED_COLOR = parseHexColor(overlayPalette.line);

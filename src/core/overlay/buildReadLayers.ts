@@ -5,8 +5,8 @@ import { parseHexColor, WHITE } from './color';
 import { overlayPalette } from './palette';
 import { addRibbon, createGlowProfile, createSoftProfile } from './strokes';
 import type { OverlayLayer, OverlayMesh } from './types';
-import { createPuttFrame, toGroundPoint } from '../geometry/ground';
-import { drapePoints } from '../putt/drapePoints';
+import { createPuttFrame } from '../geometry/ground';
+import { drapePoints, spacePoints } from '../putt/sampleSurface';
 import type { PuttRead } from '../putt/types';
 import type { TerrainGrid } from '../terrain/types';
 
@@ -28,9 +28,7 @@ export function buildReadLayers(grid: TerrainGrid, read: PuttRead): ReadLayers {
 function buildLineMesh(grid: TerrainGrid, read: PuttRead): OverlayMesh {
   const { ball, hole, timedPath } = read;
   const frame = createPuttFrame(ball, hole);
-  const straightLine = Array.from({ length: STRAIGHT_LINE_POINT_COUNT }, (_, index) =>
-    toGroundPoint(frame, (frame.distanceM * index) / (STRAIGHT_LINE_POINT_COUNT - 1), 0)
-  );
+  const straightLine = spacePoints(frame, frame.distanceM, STRAIGHT_LINE_POINT_COUNT);
   const builder = new MeshBuilder();
   const straightProfile = createSoftProfile(WHITE, 0.45);
   addRibbon(

@@ -4,7 +4,7 @@ import { overlayPalette } from './palette';
 import type { OverlayMesh } from './types';
 import { createPuttFrame, toGroundPoint, type PuttFrame } from '../geometry/ground';
 import type { GroundPoint, Vector3 } from '../geometry/types';
-import { drapePoints } from '../putt/drapePoints';
+import { drapePoints } from '../putt/sampleSurface';
 import { CORRIDOR_WIDTH_M } from '../terrain/corridor';
 import { getCellIndex } from '../terrain/grid';
 import type { TerrainGrid } from '../terrain/types';
@@ -36,7 +36,8 @@ export function buildUnscannedCorridorMesh(
     drapePoints(
       grid,
       edges.map((edge) => edge[column]),
-      (ball.y + hole.y) / 2
+      ball.y,
+      hole.y
     )
   );
   const builder = new MeshBuilder();

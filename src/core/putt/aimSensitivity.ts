@@ -1,8 +1,7 @@
 import { getSpeedMps, type Roll, type RollState } from './integrateRoll';
-import { toAimHeadingRad } from './launch';
+import { toAimHeadingRad, type Putt } from './launch';
 import { getDecelerationMps2, ROLLING_GRAVITY_MPS2 } from './physics';
 import type { PuttSolution } from './solvePutt';
-import type { Putt } from './traceBackward';
 import { createPuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import type { Steps } from '../steps';

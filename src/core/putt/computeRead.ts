@@ -2,13 +2,12 @@ import { computeAimWeights } from './aimSensitivity';
 import { computeElevationProfileCm, computeSideSlopeByThirdPct } from './corridorProfile';
 import { computeEffectiveDistanceM } from './effectiveDistance';
 import type { RollState } from './integrateRoll';
-import { toHeadingRad } from './launch';
+import { toHeadingRad, type Putt } from './launch';
 import { isSteepTerrain, MAX_DISTANCE_M, MIN_DISTANCE_M } from './limits';
 import { getFlatRollDistanceM } from './physics';
 import { solveMarginEdge } from './solveMargin';
 import { solvePutt, type PuttSolution } from './solvePutt';
 import { countTimedPoints, toStoredPath, toTimedPath } from './toPathPoints';
-import type { Putt } from './traceBackward';
 import type { PuttRead, ReadFailure, ReadOutcome } from './types';
 import {
   createPuttFrame,

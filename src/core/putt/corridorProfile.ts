@@ -1,4 +1,4 @@
-import { drapePoints } from './drapePoints';
+import { drapePoints, spacePoints } from './sampleSurface';
 import { toGroundPoint, type PuttFrame } from '../geometry/ground';
 import { fitCorridorPlane } from '../terrain/corridor';
 import type { TerrainGrid } from '../terrain/types';
@@ -21,9 +21,7 @@ export function computeSideSlopeByThirdPct(
 }
 
 export function computeElevationProfileCm(grid: TerrainGrid, frame: PuttFrame): number[] {
-  const points = Array.from({ length: PROFILE_POINT_COUNT }, (_, index) =>
-    toGroundPoint(frame, (index * frame.distanceM) / (PROFILE_POINT_COUNT - 1), 0)
-  );
+  const points = spacePoints(frame, frame.distanceM, PROFILE_POINT_COUNT);
   const profile = drapePoints(grid, points, 0);
   return profile.map(({ y }) => 100 * (y - profile[0].y));
 }

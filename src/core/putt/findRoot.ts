@@ -5,7 +5,13 @@ const MAX_EVALUATION_COUNT = 24;
 /** A secant step that shrinks the residual by less than this is followed by a bisection. */
 const MIN_RESIDUAL_RATIO = 0.7;
 
-export interface RootSearch {
+export interface Evaluation<Value> {
+  readonly residual: number;
+  /** What the search returns if it ends here. */
+  readonly value: Value;
+}
+
+interface RootSearch {
   readonly start: number;
   readonly min: number;
   readonly max: number;
@@ -18,24 +24,25 @@ export interface RootSearch {
 
 /**
  * The secant method, safeguarded by bisection, for a residual that crosses zero upward between
- * `min` and `max`. Returns null when a residual is NaN or the search does not converge.
+ * `min` and `max`. Returns null when `evaluate` does, or when the search does not converge.
  */
-export function* findRoot(
-  computeResidual: (x: number) => Steps<number>,
+export function* findRoot<Value>(
+  evaluate: (x: number) => Steps<Evaluation<Value> | null>,
   { start, min, max, initialSlope, maxStep, tolerance }: RootSearch
-): Steps<number | null> {
+): Steps<Value | null> {
   let low = min;
   let high = max;
   let x = start;
   let previousX = NaN;
   let previousResidual = Infinity;
   for (let count = 0; count < MAX_EVALUATION_COUNT; count++) {
-    const residual = yield* computeResidual(x);
-    if (Number.isNaN(residual)) {
+    const evaluation = yield* evaluate(x);
+    if (!evaluation) {
       return null;
     }
+    const { residual, value } = evaluation;
     if (Math.abs(residual) <= tolerance) {
-      return x;
+      return value;
     }
     if (residual < 0) {
       low = x;

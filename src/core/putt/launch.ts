@@ -1,5 +1,13 @@
 import type { PuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
+import type { TerrainGrid } from '../terrain/types';
+
+export interface Putt {
+  readonly grid: TerrainGrid;
+  readonly ball: GroundPoint;
+  readonly hole: GroundPoint;
+  readonly stimp: number;
+}
 
 export interface Launch {
   /** Lateral offset of the aim line at the hole, negative to the left. */

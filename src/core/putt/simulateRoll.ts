@@ -1,8 +1,8 @@
-import { isHeightKnown } from './drapePoints';
 import { createStartState, getSpeedMps, integrateRoll, type Roll } from './integrateRoll';
 import { getMaxRollLengthM, toAimHeadingRad, toDirection, type Launch } from './launch';
 import { getCaptureRadiusM, getDecelerationMps2 } from './physics';
 import { findClosestApproach, truncateRoll } from './sampleRoll';
+import { isHeightKnown } from './sampleSurface';
 import { createPuttFrame, getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import type { TerrainGrid } from '../terrain/types';

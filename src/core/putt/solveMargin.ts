@@ -1,8 +1,7 @@
-import { findRoot } from './findRoot';
-import { toAimHeadingRad, toAimOffsetCm } from './launch';
+import { findRoot, type Evaluation } from './findRoot';
+import { toAimHeadingRad, toAimOffsetCm, type Putt } from './launch';
 import { simulateRoll, type RollResult } from './simulateRoll';
 import type { PuttSolution } from './solvePutt';
-import type { Putt } from './traceBackward';
 import type { Side } from './types';
 import { createPuttFrame } from '../geometry/ground';
 import type { Steps } from '../steps';
@@ -25,20 +24,22 @@ export function* solveMarginEdge(
   const frame = createPuttFrame(ball, hole);
   const sign = side === 'left' ? -1 : 1;
   const solvedHeadingRad = toAimHeadingRad(frame, launch.aimOffsetCm);
-  let edge = { aimOffsetCm: launch.aimOffsetCm, roll: solvedRoll };
+  // Serves when the residual jumps at the edge, as where a ball just tops a tier.
+  let widestHoled = { aimOffsetCm: launch.aimOffsetCm, roll: solvedRoll };
 
   // The residual is offset by the tolerance, so that the search ends on an aim that drops.
-  function* computeExcessM(deviationRad: number): Steps<number> {
+  function* rollDeviated(deviationRad: number): Steps<Evaluation<MarginEdge>> {
     const aimOffsetCm = toAimOffsetCm(frame, solvedHeadingRad + sign * deviationRad);
     const roll = simulateRoll(grid, ball, hole, stimp, { ...launch, aimOffsetCm });
-    if (roll.isHoled && sign * (aimOffsetCm - edge.aimOffsetCm) > 0) {
-      edge = { aimOffsetCm, roll };
+    const value = { aimOffsetCm, roll };
+    if (roll.isHoled) {
+      widestHoled = value;
     }
     yield;
-    return roll.closestApproachM - roll.captureRadiusM + EDGE_TOLERANCE_M;
+    return { residual: roll.closestApproachM - roll.captureRadiusM + EDGE_TOLERANCE_M, value };
   }
   const flatDeviationRad = solvedRoll.captureRadiusM / frame.distanceM;
-  yield* findRoot(computeExcessM, {
+  const edge = yield* findRoot(rollDeviated, {
     start: flatDeviationRad,
     min: 0,
     max: MAX_HEADING_RAD - sign * solvedHeadingRad,
@@ -46,5 +47,5 @@ export function* solveMarginEdge(
     maxStep: flatDeviationRad,
     tolerance: EDGE_TOLERANCE_M,
   });
-  return edge;
+  return edge ?? widestHoled;
 }

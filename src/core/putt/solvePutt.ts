@@ -1,19 +1,14 @@
-import { isHeightKnown } from './drapePoints';
-import { findRoot } from './findRoot';
-import { toAimOffsetCm, type Launch } from './launch';
-import { getFrictionLimitPct, OVERSHOOT_M } from './physics';
+import { explainFailure } from './explainFailure';
+import { findRoot, type Evaluation } from './findRoot';
+import { toAimOffsetCm, type Launch, type Putt } from './launch';
+import { getFrictionLimitPct } from './physics';
+import { isHeightKnown, sampleSlopePct } from './sampleSurface';
 import { simulateRoll, type RollResult } from './simulateRoll';
-import { traceBackward, type BackwardTrace, type Putt } from './traceBackward';
+import { traceBackward, type BackwardTrace } from './traceBackward';
 import type { ReadFailure } from './types';
-import {
-  createPuttFrame,
-  getGroundDistanceM,
-  toGroundPoint,
-  toLineOffset,
-} from '../geometry/ground';
+import { createPuttFrame, getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import type { Steps } from '../steps';
-import { sampleGradient } from '../terrain/grid';
 import type { TerrainGrid } from '../terrain/types';
 
 /** How close the backward trace must pass to the ball. */
@@ -27,7 +22,6 @@ const MAX_AIM_HEADING_RAD = (4 * Math.PI) / 9;
 const MAX_HEADING_STEP_RAD = 0.7;
 /** Intervals of 10 degrees. */
 const SWEEP_INTERVAL_COUNT = 30;
-const SLOPE_SAMPLE_SPACING_M = 0.1;
 /** Bounds the work. A longer roll would exceed the integrator's step limit. */
 const MAX_SOLVED_DISTANCE_M = 100;
 
@@ -45,7 +39,7 @@ interface HeadingInterval {
 }
 
 /**
- * Finds the launch that crosses the hole's centre and stops `OVERSHOOT_M` past it. The overshoot
+ * Finds the launch that crosses the hole's centre and stops 0.3 m past it. The overshoot
  * fixes the speed at the hole, so tracing backward leaves one unknown: the entry heading.
  */
 export function* solvePutt(
@@ -60,30 +54,39 @@ export function* solvePutt(
     return { status: 'noSolution' };
   }
   const allHeadings = { min: -MAX_ENTRY_HEADING_RAD, max: MAX_ENTRY_HEADING_RAD, sign: 1 };
-  const direct = yield* solveWithin(putt, allHeadings);
-  if (direct?.roll.isWithinScan) {
-    return direct;
+  const direct = yield* findTrace(putt, allHeadings);
+  const directSolution = direct && verifyTrace(putt, direct);
+  if (directSolution) {
+    return directSolution;
   }
   // Humps and hollows admit several lines, and the search above may have missed the scanned one.
-  const solutions = direct ? [direct] : [];
+  const traces = direct ? [direct] : [];
   for (const interval of yield* findSignChanges(putt)) {
-    const solution = yield* solveWithin(putt, interval);
-    if (solution) {
-      solutions.push(solution);
+    const trace = yield* findTrace(putt, interval);
+    if (trace) {
+      traces.push(trace);
     }
   }
-  solutions.sort((a, b) => Math.abs(a.launch.aimOffsetCm) - Math.abs(b.launch.aimOffsetCm));
-  return solutions.find(({ roll }) => roll.isWithinScan) ?? explainFailure(putt, solutions[0]);
+  traces.sort(
+    (first, second) => Math.abs(first.launchHeadingRad) - Math.abs(second.launchHeadingRad)
+  );
+  for (const trace of traces) {
+    const solution = verifyTrace(putt, trace);
+    if (solution) {
+      return solution;
+    }
+    yield;
+  }
+  return explainFailure(putt, traces);
 }
 
-function* solveWithin(putt: Putt, { min, max, sign }: HeadingInterval): Steps<PuttSolution | null> {
-  const traces: (BackwardTrace | null)[] = [];
-  function* computeMissM(entryHeadingRad: number): Steps<number> {
+/** A trace that starts at the ball, with an aim that can be stated and a place to rest. */
+function* findTrace(putt: Putt, { min, max, sign }: HeadingInterval): Steps<BackwardTrace | null> {
+  function* evaluateHeading(entryHeadingRad: number): Steps<Evaluation<BackwardTrace> | null> {
     const trace = yield* traceBackward(putt, entryHeadingRad);
-    traces.push(trace);
-    return trace ? sign * trace.missM : NaN;
+    return trace && { residual: sign * trace.missM, value: trace };
   }
-  const root = yield* findRoot(computeMissM, {
+  const trace = yield* findRoot(evaluateHeading, {
     start: (min + max) / 2,
     min,
     max,
@@ -91,23 +94,27 @@ function* solveWithin(putt: Putt, { min, max, sign }: HeadingInterval): Steps<Pu
     maxStep: MAX_HEADING_STEP_RAD,
     tolerance: MISS_TOLERANCE_M,
   });
-  const trace = traces[traces.length - 1];
-  return root !== null && trace ? verifyTrace(putt, trace) : null;
+  return trace && Math.abs(trace.launchHeadingRad) <= MAX_AIM_HEADING_RAD && canRest(putt, trace)
+    ? trace
+    : null;
 }
 
-/** Rolls the traced launch forward, and accepts it if it crosses the hole and can rest beyond. */
+/** A ball also halts, for an instant, at the top of its climb on a slope that it rolls back down. */
+function canRest({ grid, hole, stimp }: Putt, { overshootPath }: BackwardTrace): boolean {
+  const lastKnownPoint = overshootPath.filter((state) => isHeightKnown(grid, state)).pop() ?? hole;
+  return sampleSlopePct(grid, lastKnownPoint) < getFrictionLimitPct(stimp);
+}
+
+/** Rolls the traced launch forward, and accepts it if it reaches the hole within the scan. */
 function verifyTrace({ grid, ball, hole, stimp }: Putt, trace: BackwardTrace): PuttSolution | null {
   const launch = {
     aimOffsetCm: toAimOffsetCm(createPuttFrame(ball, hole), trace.launchHeadingRad),
     speedMps: trace.launchSpeedMps,
   };
   const roll = simulateRoll(grid, ball, hole, stimp, launch);
-  const lastKnownState = roll.path.filter((state) => isHeightKnown(grid, state)).pop() ?? hole;
-  const isAccepted =
-    Math.abs(trace.launchHeadingRad) <= MAX_AIM_HEADING_RAD &&
-    roll.closestApproachM <= MAX_ACCEPTED_MISS_M &&
-    sampleSlopePct(grid, lastKnownState) < getFrictionLimitPct(stimp);
-  return isAccepted ? { status: 'ok', launch, roll } : null;
+  return roll.isWithinScan && roll.closestApproachM <= MAX_ACCEPTED_MISS_M
+    ? { status: 'ok', launch, roll }
+    : null;
 }
 
 function* findSignChanges(putt: Putt): Steps<HeadingInterval[]> {
@@ -124,30 +131,4 @@ function* findSignChanges(putt: Putt): Steps<HeadingInterval[]> {
     previousMissM = missM;
   }
   return intervals;
-}
-
-/** `extrapolated` is a solution whose path crosses unknown cells. */
-function explainFailure(putt: Putt, extrapolated: PuttSolution | undefined): ReadFailure {
-  const frame = createPuttFrame(putt.ball, putt.hole);
-  if (extrapolated) {
-    const rightSumM = extrapolated.roll.approachPath
-      .filter((state) => !isHeightKnown(putt.grid, state))
-      .reduce((sumM, state) => sumM + toLineOffset(frame, state).rightM, 0);
-    return { status: 'pathOutOfBounds', side: rightSumM < 0 ? 'left' : 'right' };
-  }
-  let slopePct = 0;
-  for (let alongM = 0; alongM <= frame.distanceM + OVERSHOOT_M; alongM += SLOPE_SAMPLE_SPACING_M) {
-    slopePct = Math.max(slopePct, sampleSlopePct(putt.grid, toGroundPoint(frame, alongM, 0)));
-  }
-  const limitPct = getFrictionLimitPct(putt.stimp);
-  return slopePct >= limitPct
-    ? { status: 'slopeExceedsFriction', slopePct, limitPct }
-    : { status: 'noSolution' };
-}
-
-/** 0 where the surface is unknown. */
-function sampleSlopePct(grid: TerrainGrid, { x, z }: GroundPoint): number {
-  const gradient = { x: 0, z: 0 };
-  sampleGradient(grid, x, z, gradient);
-  return 100 * Math.hypot(gradient.x, gradient.z);
 }

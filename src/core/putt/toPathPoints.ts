@@ -1,6 +1,6 @@
-import { drapePoints } from './drapePoints';
 import type { Roll } from './integrateRoll';
 import { resampleRoll } from './sampleRoll';
+import { drapePoints } from './sampleSurface';
 import type { TimedPoint, Vector3 } from '../geometry/types';
 import type { TerrainGrid } from '../terrain/types';
 
@@ -10,8 +10,8 @@ const TIMED_POINTS_PER_SECOND = 20;
 const MAX_TIMED_POINT_COUNT = 200;
 
 /** Evenly spaced along the path, and few enough to store. */
-export function toStoredPath(grid: TerrainGrid, roll: Roll, fallbackY: number): Vector3[] {
-  return drapePoints(grid, resampleRoll(roll, 'lengthM', STORED_POINT_COUNT), fallbackY);
+export function toStoredPath(grid: TerrainGrid, roll: Roll, ballY: number): Vector3[] {
+  return drapePoints(grid, resampleRoll(roll, 'lengthM', STORED_POINT_COUNT), ballY);
 }
 
 export function countTimedPoints(roll: Roll): number {
@@ -24,10 +24,10 @@ export function toTimedPath(
   grid: TerrainGrid,
   roll: Roll,
   pointCount: number,
-  fallbackY: number
+  ballY: number
 ): TimedPoint[] {
   const states = resampleRoll(roll, 'timeS', pointCount);
-  return drapePoints(grid, states, fallbackY).map(({ x, y, z }, index) => ({
+  return drapePoints(grid, states, ballY).map(({ x, y, z }, index) => ({
     x,
     y,
     z,

@@ -1,13 +1,18 @@
-import { findRoot } from './findRoot';
-import { createStartState, getSpeedMps, integrateRoll, type RollState } from './integrateRoll';
-import { getMaxRollLengthM, toDirection, toHeadingRad } from './launch';
+import { findRoot, type Evaluation } from './findRoot';
+import {
+  createStartState,
+  getSpeedMps,
+  integrateRoll,
+  type Roll,
+  type RollState,
+} from './integrateRoll';
+import { getMaxRollLengthM, toDirection, toHeadingRad, type Putt } from './launch';
 import { getDecelerationMps2, OVERSHOOT_M, ROLLING_GRAVITY_MPS2 } from './physics';
-import { findCrossing } from './sampleRoll';
+import { findCrossing, truncateRoll } from './sampleRoll';
 import { createPuttFrame, type PuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import type { Steps } from '../steps';
 import { sampleGradient } from '../terrain/grid';
-import type { TerrainGrid } from '../terrain/types';
 
 /** Relative: 0.15 mm of overshoot. */
 const OVERSHOOT_TOLERANCE = 5e-4;
@@ -16,47 +21,49 @@ const ENTRY_SPEED_SEARCH_FACTOR = 6;
 /** Keeps the estimate of the entry speed positive when the hole lies on a steep downslope. */
 const MIN_DECELERATION_SHARE = 0.05;
 
-export interface Putt {
-  readonly grid: TerrainGrid;
-  readonly ball: GroundPoint;
-  readonly hole: GroundPoint;
-  readonly stimp: number;
-}
-
 /** Where a putt that enters the hole on a given heading starts, as far away as the ball is. */
 export interface BackwardTrace {
   /** The arc around the hole from the ball to the start, positive to the left. */
   readonly missM: number;
   readonly launchHeadingRad: number;
   readonly launchSpeedMps: number;
+  /** From the hole back to the start. */
+  readonly reversedPath: Roll;
+  /** From the hole to where the ball stops. */
+  readonly overshootPath: Roll;
 }
 
 /** Returns null when no putt on `entryHeadingRad` stops `OVERSHOOT_M` past the hole. */
 export function* traceBackward(putt: Putt, entryHeadingRad: number): Steps<BackwardTrace | null> {
   const frame = createPuttFrame(putt.ball, putt.hole);
   const direction = toDirection(frame, entryHeadingRad);
-  const entrySpeedMps = yield* solveEntrySpeedMps(putt, direction);
-  if (entrySpeedMps === null) {
+  const overshootPath = yield* solveOvershoot(putt, direction);
+  if (!overshootPath) {
     return null;
   }
-  const start = rollBackward(putt, frame, createStartState(putt.hole, direction, -entrySpeedMps));
+  const reversedEntry = createStartState(putt.hole, direction, -getSpeedMps(overshootPath[0]));
+  const reversedPath = rollBackward(putt, frame, reversedEntry);
   yield;
-  return (
-    start && {
-      missM: frame.distanceM * toHeadingRad(frame, putt.hole.x - start.x, putt.hole.z - start.z),
-      launchHeadingRad: toHeadingRad(frame, -start.velocityX, -start.velocityZ),
-      launchSpeedMps: getSpeedMps(start),
-    }
-  );
+  if (!reversedPath) {
+    return null;
+  }
+  const start = reversedPath[reversedPath.length - 1];
+  return {
+    missM: frame.distanceM * toHeadingRad(frame, putt.hole.x - start.x, putt.hole.z - start.z),
+    launchHeadingRad: toHeadingRad(frame, -start.velocityX, -start.velocityZ),
+    launchSpeedMps: getSpeedMps(start),
+    reversedPath,
+    overshootPath,
+  };
 }
 
 /**
- * On a plane the roll's length is proportional to the squared speed, so the search is linear in
- * logarithms and ends after one correction.
+ * The roll from the hole in `direction` that is `OVERSHOOT_M` long. On a plane the length is
+ * proportional to the squared speed, so the search in logarithms ends after one correction.
  */
-function* solveEntrySpeedMps(putt: Putt, direction: GroundPoint): Steps<number | null> {
+function* solveOvershoot(putt: Putt, direction: GroundPoint): Steps<Roll | null> {
   const decelerationMps2 = getDecelerationMps2(putt.stimp);
-  function* computeLogOvershootRatio(logSpeed: number): Steps<number> {
+  function* rollOut(logSpeed: number): Steps<Evaluation<Roll>> {
     const entry = createStartState(putt.hole, direction, Math.exp(logSpeed));
     const roll = integrateRoll(
       putt.grid,
@@ -65,11 +72,11 @@ function* solveEntrySpeedMps(putt: Putt, direction: GroundPoint): Steps<number |
       (state) => state.lengthM > 2 * OVERSHOOT_M
     );
     yield;
-    return Math.log(roll[roll.length - 1].lengthM / OVERSHOOT_M);
+    return { residual: Math.log(roll[roll.length - 1].lengthM / OVERSHOOT_M), value: roll };
   }
   const start = Math.log(estimateEntrySpeedMps(putt, direction, decelerationMps2));
   const range = Math.log(ENTRY_SPEED_SEARCH_FACTOR);
-  const logSpeed = yield* findRoot(computeLogOvershootRatio, {
+  return yield* findRoot(rollOut, {
     start,
     min: start - range,
     max: start + range,
@@ -77,7 +84,6 @@ function* solveEntrySpeedMps(putt: Putt, direction: GroundPoint): Steps<number |
     maxStep: range,
     tolerance: OVERSHOOT_TOLERANCE,
   });
-  return logSpeed === null ? null : Math.exp(logSpeed);
 }
 
 /** Exact for a straight roll on a plane. */
@@ -96,8 +102,8 @@ function estimateEntrySpeedMps(
   return Math.sqrt(2 * totalMps2 * OVERSHOOT_M);
 }
 
-/** The state at which the time-reversed roll first reaches the ball's distance from the hole. */
-function rollBackward(putt: Putt, frame: PuttFrame, reversedEntry: RollState): RollState | null {
+/** The time-reversed roll, until it first reaches the ball's distance from the hole. */
+function rollBackward(putt: Putt, frame: PuttFrame, reversedEntry: RollState): Roll | null {
   const { grid, hole, stimp } = putt;
   const maxLengthM = getMaxRollLengthM(frame);
   const getRadialExcessM = ({ x, z }: GroundPoint): number =>
@@ -110,6 +116,6 @@ function rollBackward(putt: Putt, frame: PuttFrame, reversedEntry: RollState): R
   );
   const last = roll[roll.length - 1];
   return roll.length > 1 && getRadialExcessM(last) >= 0
-    ? findCrossing(roll[roll.length - 2], last, getRadialExcessM)
+    ? truncateRoll(roll, findCrossing(roll[roll.length - 2], last, getRadialExcessM))
     : null;
 }

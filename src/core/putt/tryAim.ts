@@ -1,5 +1,5 @@
 import { describeBreak, type BreakShape } from './describeBreak';
-import { isHeightKnown } from './drapePoints';
+import { isHeightKnown } from './sampleSurface';
 import { simulateRoll, type RollResult } from './simulateRoll';
 import { toStoredPath } from './toPathPoints';
 import type { AimTrial, PuttRead, Side } from './types';

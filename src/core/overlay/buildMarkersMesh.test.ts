@@ -1,0 +1,34 @@
+import { buildMarkersMesh } from './buildMarkersMesh';
+import { listVertices, listVisibleVertices } from './fixtures/inspectMesh';
+import { overlayPalette } from './palette';
+import type { Marker } from '../detection/types';
+import { createGrid } from '../putt/fixtures/testGreens';
+
+function createMarker(x: number, isPlaced = true): Marker {
+  return { position: { x, y: 0, z: 0 }, source: 'auto', isPlaced };
+}
+
+test.each([
+  [true, overlayPalette.line, overlayPalette.uncertain],
+  [false, overlayPalette.uncertain, overlayPalette.line],
+])('a marker with isPlaced %s is %s, not %s', (isPlaced, expectedColor, otherColor) => {
+  const mesh = buildMarkersMesh(null, { ball: createMarker(0, isPlaced), hole: null });
+  const colors = listVertices(mesh).map(({ color }) => color);
+  expect([colors.includes(expectedColor), colors.includes(otherColor)]).toEqual([true, false]);
+});
+
+test('a ring lies on the current surface', () => {
+  const mesh = buildMarkersMesh(
+    createGrid(() => 0.25, 1),
+    { ball: createMarker(0), hole: null }
+  );
+  expect(new Set(listVertices(mesh).map(({ y }) => y))).toEqual(new Set([0.25]));
+});
+
+test('the ring of a distant hole is wider', () => {
+  const [nearRadiusM, farRadiusM] = [2, 15].map((x) => {
+    const mesh = buildMarkersMesh(null, { ball: createMarker(0), hole: createMarker(x) });
+    return Math.max(...listVisibleVertices(mesh, overlayPalette.line).map(({ z }) => z));
+  });
+  expect(farRadiusM).toBeGreaterThan(2 * nearRadiusM);
+});
