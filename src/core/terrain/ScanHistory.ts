@@ -4,6 +4,7 @@ import { appendKeyframe } from './frames/pruneKeyframes';
 import { getCameraPosition } from './frames/sampleFrame';
 import { EMPTY_BOUNDS, extendBounds, getBoundsAreaM2, getLatticeOrigin } from './lattice';
 import { MeasuredCells } from './MeasuredCells';
+import { SETTLED_TIME_S } from './sensorModel';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import type { SensorFrame } from '../sensor/types';
@@ -14,6 +15,8 @@ export const MAX_SCAN_AREA_M2 = 1300;
 const MAX_CAMERA_DISTANCE_M = 40;
 /** Three frames at 5 Hz: about the correlation time of the pose errors. */
 const KEYFRAME_DURATION_S = 0.55;
+/** Tracking whose height jumps by more than this in its first seconds has not converged. */
+const MAX_SETTLING_JUMP_M = 0.04;
 
 /** All that is kept of a scan's frames. Its size is bounded, however long the scan lasts. */
 export class ScanHistory {
@@ -34,6 +37,7 @@ export class ScanHistory {
   private readonly tracker: FrameTracker;
   private keyframes: readonly Keyframe[] = [];
   private openFrames: GroundFrame[] = [];
+  private hasUnsettledStart = false;
 
   constructor(firstFrame: SensorFrame) {
     this.startPosition = getCameraPosition(firstFrame);
@@ -73,7 +77,7 @@ export class ScanHistory {
   /** Oldest first. The last one holds the newest frames, even if they do not fill it. */
   getKeyframes(): readonly Keyframe[] {
     const { keyframes, openFrames } = this;
-    return openFrames.length > 0 ? [...keyframes, createKeyframe(openFrames)] : keyframes;
+    return openFrames.length > 0 ? [...keyframes, this.createOpenKeyframe()] : keyframes;
   }
 
   private appendFrame(frame: GroundFrame): void {
@@ -83,10 +87,20 @@ export class ScanHistory {
       (first.jumpVarianceM2 !== frame.jumpVarianceM2 ||
         frame.timeS - first.timeS > KEYFRAME_DURATION_S)
     ) {
-      this.keyframes = appendKeyframe(this.keyframes, createKeyframe(this.openFrames));
+      this.keyframes = appendKeyframe(this.keyframes, this.createOpenKeyframe());
       this.openFrames = [];
     }
     this.openFrames.push(frame);
+    const hasJumped = frame.jumpVarianceM2 > MAX_SETTLING_JUMP_M ** 2;
+    if (hasJumped && frame.timeS < SETTLED_TIME_S && !this.hasUnsettledStart) {
+      this.hasUnsettledStart = true;
+      this.keyframes = this.keyframes.map((keyframe) => ({ ...keyframe, isUnsettled: true }));
+    }
+  }
+
+  private createOpenKeyframe(): Keyframe {
+    const keyframe = createKeyframe(this.openFrames);
+    return { ...keyframe, isUnsettled: this.hasUnsettledStart && keyframe.timeS < SETTLED_TIME_S };
   }
 
   private discardFrames(): void {

@@ -6,15 +6,13 @@ import type { Keyframe } from './frames/keyframe';
 import { hasOpposedViews, measureBiases } from './measureBiases';
 import { renderGrid, updateGrid } from './renderGrid';
 import { ScanHistory } from './ScanHistory';
-import { SETTLING_TIME_S } from './sensorModel';
+import { SETTLED_TIME_S } from './sensorModel';
 import type { SurfaceEstimate, TerrainGrid } from './types';
 import type { SensorFrame } from '../sensor/types';
 import type { Steps } from '../steps';
 
 /** A preview refits about the last six seconds, so that its cost does not grow with the scan. */
 const PREVIEW_KEYFRAME_COUNT = 10;
-/** By now 5% of the initial tilt remains. */
-const SETTLED_TIME_S = 3 * SETTLING_TIME_S;
 /** The grid follows the pose's vertical drift in steps of this size, each a full render. */
 const MAX_LEVEL_LAG_M = 0.02;
 

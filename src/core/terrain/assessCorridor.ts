@@ -1,4 +1,4 @@
-import type { KeyframeFit } from './fit/residuals';
+import { isDoubtful, type KeyframeFit } from './fit/keyframeFit';
 import type { Keyframe } from './frames/keyframe';
 import {
   areBoundsNear,
@@ -16,9 +16,6 @@ import type { GroundPoint } from '../geometry/types';
 const MIN_FACING_COSINE = 0.5;
 /** About a third of what one keyframe gives a span at a range of 2.5 m, in 1/m². */
 const MIN_SEEN_WEIGHT = 10_000;
-/** Scores that a sensor three times noisier than assumed still stays under. */
-const MAX_SQUARE_RESIDUAL_SCORE = 6;
-const MAX_TILT_SCORE = 4;
 /** A span is in doubt when keyframes that fit badly hold more than this share of its weight. */
 const MAX_DOUBTFUL_WEIGHT_SHARE = 0.35;
 /** The corridor is inconsistent when more than this share of its spans is in doubt. */
@@ -28,7 +25,7 @@ interface SpanViews {
   totalWeight: number;
   forwardWeight: number;
   reverseWeight: number;
-  /** From the frames since the last horizontal pose jump. */
+  /** From settled frames since the last horizontal pose jump. */
   currentWeight: number;
   doubtfulWeight: number;
 }
@@ -49,10 +46,6 @@ function createCorridorViews(origin: GroundPoint, line: PuttFrame): Map<number, 
   return views;
 }
 
-export function isDoubtful(fit: KeyframeFit): boolean {
-  return fit.meanSquareResidualScore > MAX_SQUARE_RESIDUAL_SCORE || fit.tiltScore > MAX_TILT_SCORE;
-}
-
 function isSpanDoubtful({ totalWeight, currentWeight, doubtfulWeight }: SpanViews): boolean {
   const isStale = totalWeight > currentWeight && currentWeight < MIN_SEEN_WEIGHT;
   return isStale || doubtfulWeight > MAX_DOUBTFUL_WEIGHT_SHARE * currentWeight;
@@ -68,7 +61,7 @@ export function assessCorridor(
   const viewsBySpan = createCorridorViews(origin, line);
   const corridor = extendBounds(EMPTY_BOUNDS, viewsBySpan.keys());
   const currentEpoch = Math.max(...Array.from(keyframeFits.keys(), ({ epoch }) => epoch));
-  keyframeFits.forEach((fit, { bounds, heading, epoch, patches }) => {
+  keyframeFits.forEach((fit, { bounds, heading, epoch, isUnsettled, patches }) => {
     if (!areBoundsNear(bounds, corridor, 0)) {
       return;
     }
@@ -77,7 +70,7 @@ export function assessCorridor(
       const { span, weight } = patches[index];
       const views = viewsBySpan.get(span);
       if (views) {
-        const currentWeight = epoch === currentEpoch ? weight : 0;
+        const currentWeight = epoch === currentEpoch && !isUnsettled ? weight : 0;
         views.totalWeight += weight;
         views.currentWeight += currentWeight;
         views.forwardWeight += facing > MIN_FACING_COSINE ? currentWeight : 0;

@@ -1,7 +1,7 @@
-import { isDoubtful } from './assessCorridor';
+import { isDoubtful } from './fit/keyframeFit';
 import type { BiasMeasurement, SensorCalibration } from './calibration';
 import type { SurfaceFit } from './fit/fitSurface';
-import { estimateBiases, estimateNoiseScales } from './fit/uncertainty';
+import { estimateBiases } from './fit/uncertainty';
 import { forEachInSteps } from './forEachInSteps';
 import type { Keyframe } from './frames/keyframe';
 import type { Steps } from '../steps';
@@ -46,6 +46,5 @@ export function* measureBiases(
   if (fits.filter(isDoubtful).length > MAX_DOUBTFUL_KEYFRAME_SHARE * fits.length) {
     return null;
   }
-  const { depth, pose } = estimateNoiseScales(fit);
-  return { prior, posterior: yield* estimateBiases(fit, prior), noiseScale: Math.max(depth, pose) };
+  return { prior, posterior: yield* estimateBiases(fit, prior), noiseScale: fit.noiseScales.pose };
 }

@@ -13,6 +13,8 @@ export const HEIGHT_TIME_S = 1;
 
 export const SETTLING_TILT_SD = 0.012;
 export const SETTLING_TIME_S = 1.5;
+/** By then 5% of the initial tilt remains. */
+export const SETTLED_TIME_S = 3 * SETTLING_TIME_S;
 
 export const DRIFT_SD_MPS = 0.0005;
 /** A random walk on top of the linear drift, since no drift stays linear for minutes. */

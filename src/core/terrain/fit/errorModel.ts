@@ -12,6 +12,8 @@ import {
   TILT_TIME_S,
 } from '../sensorModel';
 
+import type { GroundPoint } from '~/core/geometry/types';
+
 /**
  * A keyframe's height error is a sum of four terms: an offset, a tilt along x, a tilt along z, and
  * a multiple of the range. The terms of all keyframes are a linear function of independent standard
@@ -31,6 +33,8 @@ const KEYFRAME_SOURCE_COUNT = 4;
 interface KeyframeGains {
   readonly heightM: number;
   readonly tilt: number;
+  /** `tilt` over its value for the assumed sensor. */
+  readonly tiltScale: number;
   readonly levelStepM: number;
   readonly driftM: number;
   readonly settlingTilt: number;
@@ -53,7 +57,7 @@ export interface LevelReference {
   readonly levelM: number;
 }
 
-export function getTiltSd({ frameCount, intervalS }: Keyframe): number {
+function getTiltSd({ frameCount, intervalS }: Keyframe): number {
   return TILT_SD / Math.sqrt(getEffectiveCount(frameCount, intervalS, TILT_TIME_S));
 }
 
@@ -71,6 +75,7 @@ export function createErrorModel(
     return {
       heightM: HEIGHT_SD_M / Math.sqrt(getEffectiveCount(frameCount, intervalS, HEIGHT_TIME_S)),
       tilt: tiltScales[index] * getTiltSd(keyframe),
+      tiltScale: tiltScales[index],
       levelStepM: Math.sqrt(walkVarianceM2 + (jumpVarianceM2 - previous.jumpVarianceM2)),
       driftM: DRIFT_SD_MPS * (timeS - reference.keyframe.timeS),
       settlingTilt: SETTLING_TILT_SD * keyframe.settlingShare,
@@ -140,10 +145,15 @@ export function mapTermsToSources(model: ErrorModel, terms: Float64Array): Float
   return sources;
 }
 
-/** The magnitude of the tilt of keyframe `index` that neither settling nor roll explains. */
-export function getRandomTilt(model: ErrorModel, sources: Float64Array, index: number): number {
+/** The tilt of keyframe `index` that neither settling nor roll explains, over its assumed SD. */
+export function getRandomTiltScore(
+  model: ErrorModel,
+  sources: Float64Array,
+  index: number
+): GroundPoint {
   const source = SCAN_SOURCE_COUNT + KEYFRAME_SOURCE_COUNT * index;
-  return model.gains[index].tilt * Math.hypot(sources[source + 1], sources[source + 2]);
+  const { tiltScale } = model.gains[index];
+  return { x: tiltScale * sources[source + 1], z: tiltScale * sources[source + 2] };
 }
 
 export function getKeyframeTerms(terms: Float64Array, index: number): number[] {

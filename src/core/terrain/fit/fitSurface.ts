@@ -1,15 +1,9 @@
-import { addScaled } from './conjugateGradient';
-import {
-  createErrorModel,
-  getCorrectedHeightM,
-  getKeyframeTerms,
-  getRandomTilt,
-  getTiltSd,
-  mapSourcesToTerms,
-} from './errorModel';
+import { createErrorModel, getCorrectedHeightM, getKeyframeTerms } from './errorModel';
+import { assessKeyframes, getTiltScale, type KeyframeFit } from './keyframeFit';
 import { solveJointSystem, type JointSystem } from './jointSystem';
+import { estimateNoiseScales, type NoiseScales } from './noiseScales';
 import { addKeyframe, addPatch, type KeyframeBlock } from './observations';
-import { assessKeyframe, getPatchWeights, getTiltScale, type KeyframeFit } from './residuals';
+import { getPatchWeights } from './residuals';
 import { factorCholesky } from './skyline';
 import { addSmoothnessPrior, measureRoughness } from './smoothness';
 import { collectNodes, SurfaceSystem } from './SurfaceSystem';
@@ -22,6 +16,8 @@ import { forEachInSteps } from '../forEachInSteps';
 import { computeMean } from '~/core/statistics';
 import type { Steps } from '~/core/steps';
 
+/** Frames from before a horizontal pose jump only fill ground that no later frame saw. */
+const EARLIER_EPOCH_WEIGHT = 0.01;
 /** Batch sizes that take about 5 ms on Hermes. */
 const KEYFRAMES_PER_STEP = 8;
 const NODES_PER_STEP = 300;
@@ -32,11 +28,14 @@ export interface SurfaceState {
   readonly nodeHeights: Float64Array;
   readonly roughness: Float32Array;
   readonly keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>;
+  readonly noiseScales: NoiseScales;
 }
 
 export interface SurfaceFit extends SurfaceState {
   readonly system: JointSystem;
   readonly sources: Float64Array;
+  /** The depth noise scale that the weights of this fit already include. */
+  readonly appliedDepthScale: number;
   /** The height of the surface as the newest frames see it, minus its fitted height. */
   readonly newestLevelM: number;
 }
@@ -57,6 +56,7 @@ export function createEmptyState(): SurfaceState {
     nodeHeights: new Float64Array(NODE_COUNT).fill(NaN),
     roughness: new Float32Array(NODE_COUNT),
     keyframeFits: new Map(),
+    noiseScales: { depth: 1, pose: 1 },
   };
 }
 
@@ -83,18 +83,24 @@ function initializeNodeHeights(request: FitRequest, nodes: Int32Array): Float64A
   return nodeHeights;
 }
 
+function getWeights({ keyframes, previous }: FitRequest, keyframe: Keyframe): number[] {
+  const isCurrent = keyframe.epoch === keyframes[keyframes.length - 1].epoch;
+  const scale = (isCurrent ? 1 : EARLIER_EPOCH_WEIGHT) / previous.noiseScales.depth;
+  return getPatchWeights(keyframe, previous.keyframeFits.get(keyframe), scale);
+}
+
 /** Adds the fixed keyframes' corrected patches that touch an unknown, merged by span. */
 function* addFixedKeyframes(
   surface: SurfaceSystem,
   nodeHeights: Float64Array,
-  { keyframes, firstFreeIndex, previous }: FitRequest
+  request: FitRequest
 ): Steps<void> {
-  const { epoch } = keyframes[keyframes.length - 1];
+  const { keyframes, firstFreeIndex, previous } = request;
   const merged: PatchesBySpan = new Map();
   yield* forEachInSteps(keyframes.slice(0, firstFreeIndex), 8 * KEYFRAMES_PER_STEP, (keyframe) => {
     const fit = previous.keyframeFits.get(keyframe);
     if (fit && surface.isNear(keyframe.bounds)) {
-      const weights = getPatchWeights(keyframe, fit, epoch);
+      const weights = getWeights(request, keyframe);
       keyframe.patches.forEach((patch, index) =>
         mergePatch(merged, patch, weights[index], getCorrectedHeightM(patch, fit.terms))
       );
@@ -113,15 +119,14 @@ function* buildJointSystem(
   const { keyframes, firstFreeIndex, biasPrior, previous } = request;
   const { keyframeFits, roughness } = previous;
   const free = keyframes.slice(firstFreeIndex);
-  const { epoch } = free[free.length - 1];
   const reference = keyframes[Math.max(firstFreeIndex - 1, 0)];
   const levelM = firstFreeIndex > 0 ? (keyframeFits.get(reference)?.terms[0] ?? 0) : 0;
-  const tiltScales = free.map((keyframe) => getTiltScale(keyframeFits.get(keyframe)));
+  const tiltScales = free.map((keyframe) => getTiltScale(keyframe, keyframeFits.get(keyframe)));
   const errorModel = createErrorModel(free, tiltScales, biasPrior, { keyframe: reference, levelM });
 
   const blocks: KeyframeBlock[] = [];
   yield* forEachInSteps(free, KEYFRAMES_PER_STEP, (keyframe, index) => {
-    const weights = getPatchWeights(keyframe, keyframeFits.get(keyframe), epoch);
+    const weights = getWeights(request, keyframe);
     const meanTerms = getKeyframeTerms(errorModel.meanTerms, index);
     blocks.push(addKeyframe(surface, nodeHeights, keyframe.patches, weights, meanTerms));
   });
@@ -133,14 +138,11 @@ function* buildJointSystem(
   return { surface, blocks, errorModel };
 }
 
-function* assessKeyframes(
-  { keyframes, firstFreeIndex, previous }: FitRequest,
-  { errorModel }: JointSystem,
-  sources: Float64Array,
-  nodeHeights: Float64Array
-): Steps<Map<Keyframe, KeyframeFit>> {
-  const terms = mapSourcesToTerms(errorModel, sources);
-  addScaled(terms, 1, errorModel.meanTerms);
+function copyFixedFits({
+  keyframes,
+  firstFreeIndex,
+  previous,
+}: FitRequest): Map<Keyframe, KeyframeFit> {
   const keyframeFits = new Map<Keyframe, KeyframeFit>();
   for (const keyframe of keyframes.slice(0, firstFreeIndex)) {
     const fit = previous.keyframeFits.get(keyframe);
@@ -148,17 +150,6 @@ function* assessKeyframes(
       keyframeFits.set(keyframe, fit);
     }
   }
-  yield* forEachInSteps(
-    keyframes.slice(firstFreeIndex),
-    4 * KEYFRAMES_PER_STEP,
-    (keyframe, index) => {
-      const tiltScore = getRandomTilt(errorModel, sources, index) / getTiltSd(keyframe);
-      keyframeFits.set(
-        keyframe,
-        assessKeyframe(keyframe, getKeyframeTerms(terms, index), tiltScore, nodeHeights)
-      );
-    }
-  );
   return keyframeFits;
 }
 
@@ -169,7 +160,8 @@ function measureNewestLevelM(keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>): 
 
 /** Fits the surface and the free keyframes' errors together, by weighted least squares. */
 export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
-  const spans = yield* collectSpans(request.keyframes.slice(request.firstFreeIndex));
+  const free = request.keyframes.slice(request.firstFreeIndex);
+  const spans = yield* collectSpans(free);
   const nodes = collectNodes(spans);
   yield;
   const surface = new SurfaceSystem(nodes);
@@ -184,7 +176,20 @@ export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
   yield* forEachInSteps(surface.nodes, 4 * NODES_PER_STEP, (node) => {
     roughness[node] = measureRoughness(nodeHeights, node);
   });
-  const keyframeFits = yield* assessKeyframes(request, system, sources, nodeHeights);
-  const newestLevelM = measureNewestLevelM(keyframeFits);
-  return { nodeHeights, roughness, keyframeFits, system, sources, newestLevelM };
+  const keyframeFits = copyFixedFits(request);
+  yield* assessKeyframes(
+    free,
+    { errorModel: system.errorModel, sources, nodeHeights },
+    keyframeFits
+  );
+  return {
+    nodeHeights,
+    roughness,
+    keyframeFits,
+    noiseScales: estimateNoiseScales(Array.from(keyframeFits.values())),
+    system,
+    sources,
+    appliedDepthScale: request.previous.noiseScales.depth,
+    newestLevelM: measureNewestLevelM(keyframeFits),
+  };
 }

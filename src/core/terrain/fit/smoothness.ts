@@ -2,9 +2,9 @@ import type { SurfaceSystem } from './SurfaceSystem';
 import { LATTICE_SIZE } from '../lattice';
 
 /** The prior on third differences of the nodes where the green is smooth. */
-const BASE_THIRD_DIFFERENCE_SD_M = 0.001;
+const BASE_THIRD_DIFFERENCE_SD_M = 0.0018;
 /** How strongly the third differences of the previous fit widen the prior, as on a tier. */
-const ROUGHNESS_GAIN = 2;
+const ROUGHNESS_GAIN = 12;
 /** A weak prior on curvature, which keeps the surface from curling where the data ends. */
 const SECOND_DIFFERENCE_SD_RATIO = 10;
 /** Keeps the matrix positive definite when the data fixes no plane. Too weak to bias a slope. */

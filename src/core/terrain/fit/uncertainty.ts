@@ -8,41 +8,10 @@ import { getBasis, getBasisDerivative } from '../spline';
 import type { GradientWeight } from '../types';
 
 import type { GroundPoint } from '~/core/geometry/types';
-import { computeMean } from '~/core/statistics';
 import type { Steps } from '~/core/steps';
 
-/** The mean squares of the scores when the sensor behaves as sensorModel.ts assumes. */
-const NOMINAL_SQUARE_RESIDUAL_SCORE = 0.3;
-const NOMINAL_SQUARE_TILT_SCORE = 0.6;
-/** The nominal sensor counts as this many keyframes, which steadies the scales of a short scan. */
-const NOMINAL_KEYFRAME_COUNT = 4;
 /** A bias is known far better after a scan than before, so its variance needs more digits. */
 const BIAS_VARIANCE_TOLERANCE = 0.01;
-
-/** Observed over assumed variance. Never below 1: quiet residuals do not rule out slow errors. */
-export interface NoiseScales {
-  readonly depth: number;
-  readonly pose: number;
-}
-
-function estimateScale(squareScores: readonly number[], nominalSquareScore: number): number {
-  const observedShare = squareScores.length / (squareScores.length + NOMINAL_KEYFRAME_COUNT);
-  return Math.max(1, 1 + observedShare * (computeMean(squareScores) / nominalSquareScore - 1));
-}
-
-export function estimateNoiseScales({ keyframeFits }: SurfaceFit): NoiseScales {
-  const fits = Array.from(keyframeFits.values());
-  return {
-    depth: estimateScale(
-      fits.map((fit) => fit.meanSquareResidualScore),
-      NOMINAL_SQUARE_RESIDUAL_SCORE
-    ),
-    pose: estimateScale(
-      fits.map((fit) => fit.tiltScore ** 2),
-      NOMINAL_SQUARE_TILT_SCORE
-    ),
-  };
-}
 
 /** The same weighted sum of gradients, as weights on the fit's unknowns. */
 function toNodeWeights(
@@ -77,12 +46,14 @@ export function* computeGradientVariance(
   weights: readonly GradientWeight[]
 ): Steps<number> {
   const variance = yield* computeNodeVariance(fit.system, toNodeWeights(fit, origin, weights));
-  const scales = estimateNoiseScales(fit);
+  const { depth, pose } = fit.noiseScales;
   const totalWeightX = weights.reduce((sum, point) => sum + point.weightX, 0);
   const totalWeightZ = weights.reduce((sum, point) => sum + point.weightZ, 0);
   const fromGravity = GRAVITY_TILT_SD ** 2 * (totalWeightX ** 2 + totalWeightZ ** 2);
   return (
-    scales.depth * variance.fromDepthNoise + scales.pose * variance.fromPoseErrors + fromGravity
+    (depth / fit.appliedDepthScale) * variance.fromDepthNoise +
+    pose * variance.fromPoseErrors +
+    fromGravity
   );
 }
 

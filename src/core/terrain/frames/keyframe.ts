@@ -2,6 +2,8 @@ import { mergePatch, type Patch, type PatchesBySpan } from './patch';
 import { EMPTY_BOUNDS, extendBounds, type LatticeBounds } from '../lattice';
 import { DEPTH_NOISE_TIME_S, getEffectiveCount, SETTLING_TIME_S } from '../sensorModel';
 
+import { computeMeanPoint } from '../computeMeanPoint';
+
 import type { GroundPoint } from '~/core/geometry/types';
 import { computeMean } from '~/core/statistics';
 
@@ -26,15 +28,10 @@ export interface Keyframe extends Omit<GroundFrame, 'patches'> {
   readonly frameCount: number;
   /** The share of the initial tilt that remains. */
   readonly settlingShare: number;
+  /** True for the first seconds of a scan whose pose jumped during them. */
+  readonly isUnsettled: boolean;
   readonly patches: readonly Readonly<Patch>[];
   readonly bounds: LatticeBounds;
-}
-
-function computeMeanPoint(points: readonly GroundPoint[]): GroundPoint {
-  return {
-    x: computeMean(points.map((point) => point.x)),
-    z: computeMean(points.map((point) => point.z)),
-  };
 }
 
 /** `frames` is not empty and has no pose jump within it. */
@@ -55,6 +52,7 @@ export function createKeyframe(frames: readonly GroundFrame[]): Keyframe {
     epoch: frames[0].epoch,
     frameCount: frames.length,
     settlingShare: computeMean(frames.map((frame) => Math.exp(-frame.timeS / SETTLING_TIME_S))),
+    isUnsettled: false,
     patches: Array.from(patches.values()),
     bounds: extendBounds(EMPTY_BOUNDS, patches.keys()),
   };

@@ -8,8 +8,11 @@ const SAMPLES_PER_ROW = 64;
 const MIN_RANGE_M = 0.3;
 /** Beyond this, few pixels have high confidence and the range bias is no longer linear. */
 const MAX_RANGE_M = 4;
-/** Weight by confidence. High is above 1 because its dropouts lose no independent information. */
-const CONFIDENCE_WEIGHTS = [0, 0.25, 1.1];
+/**
+ * Weight by confidence. High is above 1 because dropouts lose no independent information, and
+ * because correlated noise has less power at the scale of a green's contours than in a long average.
+ */
+const CONFIDENCE_WEIGHTS = [0, 0.375, 1.65];
 
 /** A sparse grid of depth pixels as world-aligned offsets from the camera, NaN without a depth. */
 export interface FrameSamples {
