@@ -13,7 +13,7 @@ const MAX_SEGMENT_COUNT = 3000;
 const ROWS_PER_STEP = 16;
 const MAX_ALPHA = 0.8;
 const NEAR_HALF_WIDTH_M = 0.001;
-const HALF_WIDTH_PER_METRE = 0.0022;
+const HALF_WIDTH_PER_METRE = 0.0017;
 
 interface ContourPoint extends Vector3 {
   readonly opacity: number;

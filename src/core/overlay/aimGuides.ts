@@ -18,7 +18,7 @@ import type { TerrainGrid } from '../terrain/types';
 const AIM_COLOR = parseHexColor(overlayPalette.aim);
 /** The card shows the pace in the line's colour. */
 const PACE_COLOR = parseHexColor(overlayPalette.line);
-const AIM_LINE_WIDTH_SCALE = 0.45;
+const AIM_LINE_WIDTH_SCALE = 0.5;
 /** The share of a period that its dash covers. */
 const DASH_SHARE = 0.6;
 /** Periods grow with distance from the ball, so that perspective does not merge the far dashes. */
@@ -77,8 +77,8 @@ function addAimMarker(builder: MeshBuilder, grid: TerrainGrid, read: PuttRead): 
   addRingWall(builder, point, 1.5 * unitM, read.result.distanceM, AIM_COLOR);
   addSolid(builder, point, [
     { heightM: 0, radiusM: 0.16 * unitM, color: mixColors(AIM_COLOR, OUTLINE_COLOR, 0.2) },
-    { heightM: 3.2 * unitM, radiusM: 0.26 * unitM, color: AIM_COLOR },
-    { heightM: 3.4 * unitM, radiusM: 0, color: mixColors(AIM_COLOR, WHITE, 0.6) },
+    { heightM: 3.6 * unitM, radiusM: 0.26 * unitM, color: AIM_COLOR },
+    { heightM: 3.8 * unitM, radiusM: 0, color: mixColors(AIM_COLOR, WHITE, 0.6) },
   ]);
 }
 

@@ -9,8 +9,8 @@ import { getFullColorSlopePct } from '../settings/settings';
 import type { Steps } from '../steps';
 import type { TerrainGrid } from '../terrain/types';
 
-/** The grass shows through. */
-const FILL_ALPHA = 0.68;
+/** The real ball and cup must show through, so that the golfer can point at them. */
+const FILL_ALPHA = 0.5;
 /** A smaller range is within the scan's error, and is not stretched over all colours. */
 const MIN_ELEVATION_RANGE_M = 0.03;
 

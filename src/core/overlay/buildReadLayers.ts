@@ -12,8 +12,8 @@ import type { TerrainGrid } from '../terrain/types';
 
 const LINE_COLOR = parseHexColor(overlayPalette.line);
 const STRAIGHT_LINE_POINT_COUNT = 32;
-const HAIRLINE_WIDTH_SCALE = 0.18;
-const MARGIN_ALPHA = 0.24;
+const HAIRLINE_WIDTH_SCALE = 0.2;
+const MARGIN_ALPHA = 0.28;
 
 export type ReadLayers = Readonly<Record<'margin' | 'read' | 'rollingBall', OverlayLayer>>;
 
@@ -54,7 +54,7 @@ function buildMarginMesh({ ball, marginPaths: { left, right } }: PuttRead): Over
   });
   builder.joinRows(left.length, 2);
   for (const edge of [left, right]) {
-    addRibbon(builder, edge, createSoftProfile(LINE_COLOR, 0.5), ball, HAIRLINE_WIDTH_SCALE);
+    addRibbon(builder, edge, createSoftProfile(LINE_COLOR, 0.7), ball, HAIRLINE_WIDTH_SCALE);
   }
   return builder.build();
 }

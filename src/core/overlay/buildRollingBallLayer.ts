@@ -18,7 +18,7 @@ const PAUSE_AT_HOLE_S = 0.8;
 /** The ball rests on the origin, and its motion is the roll in real time. */
 export function buildRollingBallLayer({ timedPath, result }: PuttRead): OverlayLayer {
   const radiusM = clamp(
-    0.6 * getLineWidthM(result.distanceM),
+    0.7 * getLineWidthM(result.distanceM),
     BALL_RADIUS_M,
     MAX_ENLARGEMENT * BALL_RADIUS_M
   );

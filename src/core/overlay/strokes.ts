@@ -5,9 +5,9 @@ import type { GroundPoint, Vector3 } from '../geometry/types';
 
 const RING_SEGMENT_COUNT = 40;
 /** The putt line's width at the ball. */
-const NEAR_LINE_WIDTH_M = 0.032;
-/** With this the line never looks narrower than 0.3 degrees from behind the ball. */
-const LINE_WIDTH_PER_METRE = 0.0055;
+const NEAR_LINE_WIDTH_M = 0.03;
+/** With this the line never looks narrower than a quarter of a degree from behind the ball. */
+const LINE_WIDTH_PER_METRE = 0.004;
 
 /** Strokes fade in between these distances from the ball, so that they do not cover it. */
 const FADE_IN_START_M = 0.03;
@@ -32,8 +32,8 @@ export function createGlowProfile(color: Rgb): StrokeProfile {
   return mirrorProfile([
     { offset: 0.12, color: mixColors(color, WHITE, 0.35), alpha: 1 },
     { offset: 0.42, color, alpha: 1 },
-    { offset: 0.58, color, alpha: 0.36 },
-    { offset: 1, color, alpha: 0.12 },
+    { offset: 0.58, color, alpha: 0.3 },
+    { offset: 1, color, alpha: 0.09 },
     { offset: 1.8, color, alpha: 0 },
   ]);
 }

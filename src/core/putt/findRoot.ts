@@ -2,8 +2,8 @@ import { clamp } from '../statistics';
 import type { Steps } from '../steps';
 
 const MAX_EVALUATION_COUNT = 24;
-/** A secant step that shrinks the residual by less than this is followed by a bisection. */
-const MIN_RESIDUAL_RATIO = 0.7;
+/** A secant step that leaves more than this share of the residual is followed by a bisection. */
+const MAX_RESIDUAL_RATIO = 0.7;
 
 export interface Evaluation<Value> {
   readonly residual: number;
@@ -51,7 +51,7 @@ export function* findRoot<Value>(
     }
     const slope = count === 0 ? initialSlope : (residual - previousResidual) / (x - previousX);
     const secantX = x - residual / slope;
-    const isConverging = Math.abs(residual) < MIN_RESIDUAL_RATIO * Math.abs(previousResidual);
+    const isConverging = Math.abs(residual) < MAX_RESIDUAL_RATIO * Math.abs(previousResidual);
     const nextX = isConverging && secantX > low && secantX < high ? secantX : (low + high) / 2;
     previousX = x;
     previousResidual = residual;

@@ -80,7 +80,7 @@ export function* solvePutt(
   return explainFailure(putt, traces);
 }
 
-/** A trace that starts at the ball, with an aim that can be stated and a place to rest. */
+/** A trace that starts at the ball, with an aim that can be stated and a resting point. */
 function* findTrace(putt: Putt, { min, max, sign }: HeadingInterval): Steps<BackwardTrace | null> {
   function* evaluateHeading(entryHeadingRad: number): Steps<Evaluation<BackwardTrace> | null> {
     const trace = yield* traceBackward(putt, entryHeadingRad);
