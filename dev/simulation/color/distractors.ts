@@ -32,24 +32,32 @@ export function createPatch(random: Random, radiusM: number, paint: Decal['paint
     yawRad: drawAngleRad(random),
     mottleContrast: random.drawUniform(0.05, 0.45),
     softness: drawLogUniform(random, 0.04, 0.5),
-    roughness: random.drawUniform(0.12, 0.4),
+    roughness: random.drawUniform(0.09, 0.35),
   };
 }
 
+/** A curled leaf rises toward the camera, so it can look as round as a ball. */
 function createLeaf(random: Random): Model {
   const colorRange = drawChoice<ColorRange>(random, [
-    [COLORS.deadLeaf, 5],
-    [COLORS.paleLeaf, 4],
-    [COLORS.foliage, 1],
+    [COLORS.deadLeaf, 4],
+    [COLORS.paleLeaf, 5.5],
+    [COLORS.foliage, 0.5],
   ]);
-  const radiusM = drawLogUniform(random, 0.008, 0.06);
+  const radiusM = drawLogUniform(random, 0.008, 0.05);
+  const isCurled = random.drawBoolean(0.45);
   const leaf: Decal = {
     ...createPatch(random, radiusM, drawColor(random, colorRange)),
-    softness: 0.03,
-    roughness: random.drawUniform(0.04, 0.25),
-    pointedness: random.drawUniform(0, 1),
-    lobeDepth: random.drawBoolean(0.3) ? random.drawUniform(0.1, 0.3) : 0,
-    lobeCount: drawInteger(random, 3, 7),
+    ...(isCurled && {
+      lengthRadiusM: radiusM * random.drawUniform(1, 2),
+      widthRadiusM: radiusM,
+      yawRad: Math.PI / 2 + random.drawNormal(0.35),
+    }),
+    mottleContrast: random.drawUniform(0.03, 0.3),
+    softness: 0.02,
+    roughness: drawLogUniform(random, 0.03, 0.2),
+    pointedness: random.drawUniform(0.1, 1),
+    lobeDepth: random.drawBoolean(0.35) ? random.drawUniform(0.05, 0.25) : 0,
+    lobeCount: drawInteger(random, 3, 6),
   };
   const shadow = {
     ...leaf,
@@ -59,22 +67,27 @@ function createLeaf(random: Random): Model {
   return { decals: [shadow, leaf] };
 }
 
-/** Daisies or dandelions. A head that faces the camera is longer than a disc on the ground. */
+/** A head that faces the camera is longer than a disc on the ground. */
 function createFlowers(random: Random): Model {
-  const isDaisy = random.drawBoolean(0.35);
-  const petalAlbedo = drawColor(random, isDaisy ? COLORS.white : COLORS.dandelion);
-  const meanRadiusM = drawLogUniform(random, 0.008, 0.028);
-  const decals = Array.from({ length: Math.floor(drawLogUniform(random, 1, 14)) }, (_, index) => {
+  const colorRange = drawChoice<ColorRange>(random, [
+    [COLORS.dandelion, 6],
+    [COLORS.white, 2],
+    [COLORS.vivid, 1],
+  ]);
+  const petalAlbedo = drawColor(random, colorRange);
+  const meanRadiusM = drawLogUniform(random, 0.008, 0.03);
+  const decals = Array.from({ length: Math.floor(drawLogUniform(random, 1, 12)) }, (_, index) => {
     const radiusM = meanRadiusM * random.drawUniform(0.7, 1.2);
     const head: Decal = {
       ...createPatch(random, radiusM, petalAlbedo),
       center: drawOffset(random, index === 0 ? 0 : 4 * meanRadiusM),
-      lengthRadiusM: radiusM * random.drawUniform(1, 1.7),
+      lengthRadiusM: radiusM * random.drawUniform(1, 1.8),
       widthRadiusM: radiusM,
-      mottleContrast: random.drawUniform(0.03, 0.25),
-      softness: 0.08,
-      roughness: random.drawUniform(0.03, 0.14),
-      lobeDepth: random.drawUniform(0.03, 0.2),
+      yawRad: Math.PI / 2 + random.drawNormal(0.5),
+      mottleContrast: random.drawUniform(0.03, 0.22),
+      softness: 0.05,
+      roughness: random.drawUniform(0.02, 0.1),
+      lobeDepth: random.drawUniform(0.02, 0.16),
       lobeCount: drawInteger(random, 5, 20),
     };
     const disc = createDisc(0.35 * radiusM, drawColor(random, COLORS.dandelion));
@@ -101,20 +114,20 @@ function createSand(random: Random): Model {
   return { decals: [createPatch(random, drawLogUniform(random, 0.015, 0.2), albedo)] };
 }
 
-/** A small shadow or a fleck of sunlight. */
+/** A shadow, from that of a leaf to that of a person, or a fleck of sunlight. */
 function createLightPatch(random: Random): Model {
-  const factor = random.drawBoolean(0.6)
-    ? random.drawUniform(0.12, 0.6)
+  const factor = random.drawBoolean(0.7)
+    ? drawLogUniform(random, 0.08, 0.55)
     : random.drawUniform(1.5, 4);
-  const patch = createPatch(random, drawLogUniform(random, 0.015, 0.15), factor);
-  return { decals: [{ ...patch, roughness: random.drawUniform(0.03, 0.3) }] };
+  const patch = createPatch(random, drawLogUniform(random, 0.015, 0.25), factor);
+  return { decals: [{ ...patch, roughness: random.drawUniform(0.05, 0.3) }] };
 }
 
 /** Droppings, a clod, a pine cone or stones. */
 function createLumps(random: Random): Model {
   const albedo = drawColor(random, random.drawBoolean(0.8) ? COLORS.dropping : COLORS.grey);
-  const radiusM = drawLogUniform(random, 0.007, 0.03);
-  const spreadM = radiusM * random.drawUniform(0.4, 1.3);
+  const radiusM = drawLogUniform(random, 0.007, 0.04);
+  const spreadM = radiusM * random.drawUniform(0.25, 1.2);
   const solids = Array.from({ length: drawInteger(random, 2, 9) }, (): Solid => {
     const center = { ...drawOffset(random, spreadM), y: radiusM * random.drawUniform(0, 1.4) };
     return {
@@ -181,8 +194,8 @@ function createLitter(random: Random): Model {
 /** Anything on a green that is neither a ball nor a hole, apart from people. */
 export function createDistractor(random: Random): Model {
   const createModel = drawChoice(random, [
-    [createLeaf, 6],
-    [createFlowers, 2],
+    [createLeaf, 8],
+    [createFlowers, 1.7],
     [createDivot, 3],
     [createSand, 1.5],
     [createLightPatch, 2],

@@ -65,9 +65,10 @@ function applyMotionBlur(
 }
 
 function applyToneCurve(image: Float32Array, response: CameraResponse, gain: number): Float32Array {
-  const { shoulder, blackLevel } = response;
+  const { turfExposure, contrast, shoulder, blackLevel } = response;
   const table = Float32Array.from({ length: TONE_TABLE_LENGTH }, (_, index) => {
-    const value = MAX_EXPOSED_VALUE * (index / (TONE_TABLE_LENGTH - 1)) ** 2;
+    const exposure = MAX_EXPOSED_VALUE * (index / (TONE_TABLE_LENGTH - 1)) ** 2;
+    const value = turfExposure * (exposure / turfExposure) ** contrast;
     const compressed = Math.min(1, value / (1 + shoulder * value));
     return blackLevel + (255 - blackLevel) * compressed ** (1 / GAMMA);
   });

@@ -115,6 +115,8 @@ export interface CameraResponse {
   readonly turfExposure: number;
   readonly whiteBalance: Rgb;
   readonly saturation: number;
+  /** An exponent on the exposure relative to that of the turf. */
+  readonly contrast: number;
   /** 0 clips highlights; 1 compresses them. */
   readonly shoulder: number;
   readonly blackLevel: number;

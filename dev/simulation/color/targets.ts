@@ -15,13 +15,14 @@ import { BALL_DIAMETER_M, HOLE_DIAMETER_M } from '~/core/dimensions';
 const BALL_RADIUS_M = BALL_DIAMETER_M / 2;
 const FLAGSTICK_HEIGHT_M = 2.1;
 
-/** A white, yellow or orange ball whose lowest point is at `bottomY`. */
+/** A ball, mostly white, yellow or orange, whose lowest point is at `bottomY`. */
 export function createBall(random: Random, bottomY = 0): Model {
   const colorRange = drawChoice<ColorRange>(random, [
-    [COLORS.white, 7],
-    [COLORS.offWhite, 0.4],
-    [COLORS.yellowBall, 1.3],
-    [COLORS.orangeBall, 1.1],
+    [COLORS.white, 7.5],
+    [COLORS.offWhite, 0.3],
+    [COLORS.yellowBall, 1.1],
+    [COLORS.orangeBall, 1],
+    [COLORS.vivid, 0.4],
   ]);
   const [x, y, z] = [random.drawNormal(1), random.drawNormal(1), random.drawNormal(1)];
   const length = Math.hypot(x, y, z);
@@ -46,11 +47,11 @@ export function createHole(random: Random, hasFlagstick: boolean): Model & { rea
     [[COLORS.white, true], 3],
     [[COLORS.offWhite, true], 1],
     [[COLORS.grey, true], 1.2],
-    [[COLORS.soil, true], 1],
+    [[COLORS.soil, true], 0.8],
     [[COLORS.black, true], 1],
     [[COLORS.black, false], 0.9],
-    [[COLORS.white, false], 1.6],
-    [[COLORS.offWhite, false], 0.8],
+    [[COLORS.white, false], 1.7],
+    [[COLORS.offWhite, false], 1.2],
   ]);
   const linerAlbedo = drawColor(random, linerColor);
   const isShallow = !hasSoil && random.drawBoolean(0.2);
@@ -62,11 +63,11 @@ export function createHole(random: Random, hasFlagstick: boolean): Model & { rea
     floorAlbedo: random.drawBoolean(0.65) ? linerAlbedo : drawColor(random, COLORS.grey),
     socketRadiusM: isShallow ? 0 : random.drawUniform(0.008, 0.022),
     frayM: random.drawUniform(0, hasSoil ? 0.005 : 0.002),
-    lightFalloff: hasSoil ? random.drawUniform(0.1, 0.8) : random.drawUniform(0.4, 1.2),
+    lightFalloff: hasSoil ? random.drawUniform(0.1, 0.8) : random.drawUniform(0.5, 1.5),
   };
   return {
     cup,
-    decals: random.drawBoolean(0.2) ? [createRim(random, hasSoil)] : [],
+    decals: random.drawBoolean(hasSoil ? 0.2 : 0.1) ? [createRim(random, hasSoil)] : [],
     solids: hasFlagstick ? [createFlagstick(random)] : [],
   };
 }

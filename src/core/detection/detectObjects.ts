@@ -1,13 +1,15 @@
-import { findCandidates, type Candidate } from './image/findCandidates';
+import { findCandidates } from './image/findCandidates';
+import type { Candidate } from './image/types';
 import { cropImage } from './image/pyramid';
 import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
-import { getUpAngleRad, locateObject, RADIUS_M } from './locateObject';
+import { getUpAngleRad, locateObject } from './locateObject';
+import { RADIUS_M } from './objectRadii';
 import { MIN_PLACEMENT_CONFIDENCE } from './objectTracks';
 import type { Detection, MarkerKind } from './types';
 import type { ColorImage, SensorFrame } from '../sensor/types';
 import { clamp } from '../statistics';
 import type { Steps } from '../steps';
-import type { SensorCalibration } from '../terrain/calibration';
+import { DEFAULT_CALIBRATION, type SensorCalibration } from '../terrain/calibration';
 
 /**
  * 5°. A golfer who walks past an object at 0.6 m/s sweeps the crosshair over it at 11°/s or more,
@@ -26,14 +28,12 @@ const MIN_BALL_RADIUS_PX = 2;
 const MAX_SEED_COUNT = 3;
 /** A blob stands out most at the pyramid level on which it has this radius in cells. */
 const SEED_RADIUS_CELLS = 1.4;
-const UNKNOWN_RANGE_BIAS = { mean: -0.005, variance: 0.003 ** 2 };
 
 /** Finds the balls and holes around the crosshair, which is the centre of the colour image. */
 export function* detectObjects(
   frame: SensorFrame,
-  calibration?: SensorCalibration
+  { rangeBias }: SensorCalibration = DEFAULT_CALIBRATION
 ): Steps<Detection[]> {
-  const rangeBias = calibration?.rangeBias ?? UNKNOWN_RANGE_BIAS;
   const { color } = frame;
   const pixelsPerM = color && measurePixelsPerM(frame, color);
   if (!color || !pixelsPerM || pixelsPerM * RADIUS_M.ball < MIN_BALL_RADIUS_PX) {

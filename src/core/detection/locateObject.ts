@@ -1,7 +1,7 @@
 import { getExtent, type Ellipse } from './image/ellipse';
 import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
 import type { MarkerKind } from './types';
-import { BALL_DIAMETER_M, HOLE_DIAMETER_M } from '../dimensions';
+import { RADIUS_M } from './objectRadii';
 import type { Vector3 } from '../geometry/types';
 import type { CameraIntrinsics, SensorFrame } from '../sensor/types';
 import type { BiasEstimate } from '../terrain/calibration';
@@ -11,10 +11,6 @@ export interface ObjectLocation {
   readonly positionSdM: number;
 }
 
-export const RADIUS_M: Record<MarkerKind, number> = {
-  ball: BALL_DIAMETER_M / 2,
-  hole: HOLE_DIAMETER_M / 2,
-};
 /** The outline's centre is this far above the ground. */
 const CENTER_HEIGHT_M: Record<MarkerKind, number> = { ball: RADIUS_M.ball, hole: 0 };
 

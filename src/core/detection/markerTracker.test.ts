@@ -74,7 +74,7 @@ describe('automatic placement', () => {
     expect(markers.ball?.position.x).toBeCloseTo(0.02, 6);
   });
 
-  test('no later detection changes a placed marker', () => {
+  test('no later detection from as far away changes a placed marker', () => {
     const placed = trackFrames(5, [BALL]);
     const detectionArbitrary = fc
       .record({ x: fc.integer({ min: -3, max: 3 }), confidence: fc.constantFrom(0.4, 0.9) })
@@ -95,6 +95,32 @@ describe('automatic placement', () => {
   test('a ball beside the cup and the cup keep their own positions', () => {
     const { markers } = trackFrames(5, [HOLE, createDetection({ position: createPoint(0.08) })]);
     expect([markers.hole?.position.x, markers.ball?.position.x]).toEqual([0, 0.08]);
+  });
+});
+
+describe('refinement', () => {
+  const placed = trackFrames(5, [createDetection({ positionSdM: 0.016 })]);
+
+  function seeAgain(x: number, positionSdM: number, tracker = placed): Vector3 | undefined {
+    const detection = createDetection({ position: createPoint(x), positionSdM });
+    return trackFrames(3, [detection], trackFrames(20, [], tracker)).markers.ball?.position;
+  }
+
+  test('a closer view of the same ball corrects the marker', () => {
+    expect(seeAgain(0.03, 0.006)).toEqual(createPoint(0.03));
+  });
+
+  test('a view from as far away leaves it', () => {
+    expect(seeAgain(0.03, 0.015)).toEqual(createPoint(0));
+  });
+
+  test('a closer view of another ball leaves it', () => {
+    expect(seeAgain(0.1, 0.006)).toEqual(createPoint(0));
+  });
+
+  test('a manual mark is never corrected', () => {
+    const marked = markManually(placed, 'ball', createPoint(0));
+    expect(seeAgain(0.03, 0.006, marked)).toEqual(createPoint(0));
   });
 });
 

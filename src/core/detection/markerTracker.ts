@@ -1,6 +1,6 @@
-import { findNearest, updateTracks, type ObjectTrack } from './objectTracks';
+import { ASSOCIATION_RADIUS_M, findNearest, updateTracks, type ObjectTrack } from './objectTracks';
 import type { Detection, Marker, MarkerKind, Markers } from './types';
-import { HOLE_DIAMETER_M } from '../dimensions';
+import { RADIUS_M } from './objectRadii';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { Vector3 } from '../geometry/types';
 
@@ -14,16 +14,22 @@ const GREY_TIMEOUT_FRAME_COUNT = 7;
 const GREY_DEAD_BAND_M = 0.02;
 /** A fingertip covers about this much ground at 2 m. */
 const SNAP_RADIUS_M = 0.15;
+/** A placed marker takes a new position when that has at most this share of its uncertainty. */
+const REFINEMENT_SD_RATIO = 0.75;
+const REFINEMENT_FRAME_COUNT = 3;
 
 export interface MarkerTracker {
   /** Keeps its identity while no marker changes. */
   readonly markers: Markers;
   readonly tracks: readonly ObjectTrack[];
+  /** The uncertainty with which each automatic marker was last positioned. */
+  readonly positionSdsM: Readonly<Record<MarkerKind, number>>;
 }
 
 export const EMPTY_MARKER_TRACKER: MarkerTracker = {
   markers: { ball: null, hole: null },
   tracks: [],
+  positionSdsM: { ball: Infinity, hole: Infinity },
 };
 
 /** Advances the tracker by one analysed frame, also when `detections` is empty. */
@@ -40,10 +46,7 @@ export function trackDetections(
     tracker.tracks,
     detections.filter((detection) => !isBallInCup(detection, holes))
   );
-  const ball = updateMarker(markers.ball, getTracksOfKind(tracks, 'ball'));
-  const hole = updateMarker(markers.hole, getTracksOfKind(tracks, 'hole'));
-  const isUnchanged = ball === markers.ball && hole === markers.hole;
-  return { markers: isUnchanged ? markers : { ball, hole }, tracks };
+  return updateMarker(updateMarker({ ...tracker, tracks }, 'ball'), 'hole');
 }
 
 /** Places a marker at `point`, or on a detected object of the same `kind` near it. */
@@ -58,16 +61,20 @@ export function markManually(
   const snapTargets = [...getTracksOfKind(tracker.tracks, kind), ...autoMarkers];
   const position = findNearest(snapTargets, point, SNAP_RADIUS_M)?.position ?? point;
   const marker: Marker = { position, source: 'manual', isPlaced: true };
-  return { ...tracker, markers: { ...tracker.markers, [kind]: marker } };
+  return setMarker(tracker, kind, marker);
 }
 
 /** Also forgets the objects of that `kind`, so that the next marker needs its own five frames. */
 export function clearMarker(tracker: MarkerTracker, kind: MarkerKind): MarkerTracker {
-  const { markers, tracks } = tracker;
-  return {
-    markers: markers[kind] ? { ...markers, [kind]: null } : markers,
-    tracks: tracks.filter((track) => track.kind !== kind),
-  };
+  const tracks = tracker.tracks.filter((track) => track.kind !== kind);
+  return setMarker({ ...tracker, tracks }, kind, null);
+}
+
+function setMarker(tracker: MarkerTracker, kind: MarkerKind, marker: Marker | null): MarkerTracker {
+  const { markers } = tracker;
+  return marker === markers[kind]
+    ? tracker
+    : { ...tracker, markers: { ...markers, [kind]: marker } };
 }
 
 function getPlacedMarkers(markers: Markers, kind: MarkerKind): Marker[] {
@@ -81,24 +88,45 @@ function getTracksOfKind(tracks: readonly ObjectTrack[], kind: MarkerKind): Obje
 
 function isBallInCup(detection: Detection, holes: readonly (Marker | Detection)[]): boolean {
   return (
-    detection.kind === 'ball' &&
-    findNearest(holes, detection.position, HOLE_DIAMETER_M / 2) !== undefined
+    detection.kind === 'ball' && findNearest(holes, detection.position, RADIUS_M.hole) !== undefined
   );
 }
 
-function updateMarker(marker: Marker | null, tracks: readonly ObjectTrack[]): Marker | null {
-  if (marker?.isPlaced) {
-    return marker;
+function updateMarker(tracker: MarkerTracker, kind: MarkerKind): MarkerTracker {
+  const marker = tracker.markers[kind];
+  const tracks = getTracksOfKind(tracker.tracks, kind);
+  const track = marker?.isPlaced
+    ? findRefiningTrack(tracker, kind, marker)
+    : tracks.find(({ confidentFrameCount }) => confidentFrameCount >= PLACEMENT_FRAME_COUNT);
+  if (track) {
+    const positionSdsM = { ...tracker.positionSdsM, [kind]: track.positionSdM };
+    const placedMarker: Marker = { position: track.position, source: 'auto', isPlaced: true };
+    return setMarker({ ...tracker, positionSdsM }, kind, placedMarker);
   }
-  const confirmedTrack = tracks.find((track) => track.confidentFrameCount >= PLACEMENT_FRAME_COUNT);
-  if (confirmedTrack) {
-    return { position: confirmedTrack.position, source: 'auto', isPlaced: true };
-  }
-  const uncertainTrack = findUncertainTrack(tracks);
-  if (!uncertainTrack) {
+  return marker?.isPlaced ? tracker : setMarker(tracker, kind, updateGreyMarker(marker, tracks));
+}
+
+/** The marker's own object, once it is seen from clearly closer: depth errors grow with range. */
+function findRefiningTrack(
+  tracker: MarkerTracker,
+  kind: MarkerKind,
+  marker: Marker
+): ObjectTrack | undefined {
+  const tracks = getTracksOfKind(tracker.tracks, kind);
+  const track = findNearest(tracks, marker.position, ASSOCIATION_RADIUS_M[kind]);
+  return marker.source === 'auto' &&
+    track &&
+    track.detectedFrameCount >= REFINEMENT_FRAME_COUNT &&
+    track.positionSdM < REFINEMENT_SD_RATIO * tracker.positionSdsM[kind]
+    ? track
+    : undefined;
+}
+
+function updateGreyMarker(marker: Marker | null, tracks: readonly ObjectTrack[]): Marker | null {
+  const position = findUncertainTrack(tracks)?.position;
+  if (!position) {
     return null;
   }
-  const { position } = uncertainTrack;
   return marker && getGroundDistanceM(marker.position, position) < GREY_DEAD_BAND_M
     ? marker
     : { position, source: 'auto', isPlaced: false };

@@ -7,7 +7,7 @@ export const MIN_PLACEMENT_CONFIDENCE = 0.6;
 /** An object is forgotten after 2 s at five frames a second. */
 const MAX_MISSED_FRAME_COUNT = 10;
 /** Above the scatter of one object between frames, and too small to span two cups. */
-const ASSOCIATION_RADIUS_M: Record<MarkerKind, number> = { ball: 0.06, hole: 0.09 };
+export const ASSOCIATION_RADIUS_M: Record<MarkerKind, number> = { ball: 0.06, hole: 0.09 };
 /** The position is a running mean of about this many frames, so it follows a settling pose. */
 const POSITION_WINDOW_FRAME_COUNT = 5;
 
@@ -15,6 +15,8 @@ const POSITION_WINDOW_FRAME_COUNT = 5;
 export interface ObjectTrack {
   readonly kind: MarkerKind;
   readonly position: Vector3;
+  /** Of the latest detection. Infinite when that gives none, or is uncertain. */
+  readonly positionSdM: number;
   readonly detectedFrameCount: number;
   /** Frames since the last detection. */
   readonly missedFrameCount: number;
@@ -67,6 +69,7 @@ function createTrack({ kind, position }: Detection): ObjectTrack {
   return {
     kind,
     position,
+    positionSdM: Infinity,
     detectedFrameCount: 0,
     missedFrameCount: 0,
     confidentFrameCount: 0,
@@ -77,7 +80,7 @@ function createTrack({ kind, position }: Detection): ObjectTrack {
 
 function addDetection(track: ObjectTrack, detection: Detection): ObjectTrack {
   const { isNearCrosshair } = detection;
-  const isConfident = isNearCrosshair && detection.confidence >= MIN_PLACEMENT_CONFIDENCE;
+  const isConfident = detection.confidence >= MIN_PLACEMENT_CONFIDENCE;
   const isRunRestarted = track.missedFrameCount > 0;
   const isUncertain = isNearCrosshair && (!isConfident || isRunRestarted);
   const detectedFrameCount = track.detectedFrameCount + 1;
@@ -85,9 +88,10 @@ function addDetection(track: ObjectTrack, detection: Detection): ObjectTrack {
   return {
     kind: track.kind,
     position: interpolatePoint(track.position, detection.position, weight),
+    positionSdM: isConfident ? (detection.positionSdM ?? Infinity) : Infinity,
     detectedFrameCount,
     missedFrameCount: 0,
-    confidentFrameCount: isConfident ? track.confidentFrameCount + 1 : 0,
+    confidentFrameCount: isConfident && isNearCrosshair ? track.confidentFrameCount + 1 : 0,
     uncertainFrameCount: track.uncertainFrameCount + (isUncertain ? 1 : 0),
     crosshairAgeFrameCount: isNearCrosshair ? 0 : track.crosshairAgeFrameCount + 1,
   };

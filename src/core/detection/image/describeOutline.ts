@@ -74,7 +74,7 @@ function describeWholeOutline({ ellipse, support, turf }: Outline, upAngleRad: n
     3 * (flatness - 0.3),
     -2 * flatness * Math.cos(doubleTiltRad),
     3 * flatness * Math.abs(Math.sin(doubleTiltRad)),
-    Math.min(Math.log2(ellipse.majorRadius / 7), 1.7),
+    Math.min(Math.log2(ellipse.majorRadius / 7), 1),
     turf.luma / 50 - 2,
     (6 * turf.cb) / exposure + 1,
     (6 * turf.cr) / exposure + 0.5,

@@ -1,19 +1,13 @@
-import { describeOutline } from './describeOutline';
-import { getRelativeRadius, type Ellipse } from './ellipse';
+import { classifyOutline } from './classifyOutline';
+import type { Ellipse } from './ellipse';
 import { findOutlines, type Search } from './findOutlines';
 import { buildPyramid } from './pyramid';
-import { scoreOutline } from './scoreOutline';
+import { reconcileCandidates } from './reconcileCandidates';
+import type { Candidate } from './types';
+
 import type { YCbCrImage } from '../../sensor/types';
 import type { Steps } from '../../steps';
 import type { MarkerKind } from '../types';
-
-/** A ball or a hole in an image. */
-export interface Candidate {
-  readonly kind: MarkerKind;
-  readonly ellipse: Ellipse;
-  /** 0 to 1. */
-  readonly confidence: number;
-}
 
 export interface CandidateSearch extends Search {
   /** The direction of the sky in the image, from +x toward +y. From -π to π. */
@@ -48,41 +42,11 @@ export function* findCandidates(image: YCbCrImage, search: CandidateSearch): Ste
     const { kind, ellipse } = outline;
     if (search.isSizePlausible(kind, ellipse)) {
       yield;
-      const confidence = scoreOutline(
-        outline,
-        describeOutline(pyramid, outline, search.upAngleRad),
-        search.upAngleRad
-      );
+      const confidence = classifyOutline(pyramid, outline, search.upAngleRad);
       if (confidence >= MIN_CONFIDENCE) {
         candidates.push({ kind, ellipse, confidence });
       }
     }
   }
-  return suppressDuplicates(candidates);
-}
-
-function suppressDuplicates(candidates: Candidate[]): Candidate[] {
-  const kept: Candidate[] = [];
-  for (const candidate of candidates.sort(
-    (first, second) => second.confidence - first.confidence
-  )) {
-    if (!kept.some((other) => isSameObject(candidate, other))) {
-      kept.push(candidate);
-    }
-  }
-  return kept;
-}
-
-/** A ball in or at a cup overlaps it too, but is 0.4 times its size. */
-function isSameObject(first: Candidate, second: Candidate): boolean {
-  const [smaller, larger] = [first, second].sort(
-    (one, other) => one.ellipse.majorRadius - other.ellipse.majorRadius
-  );
-  const isBallAtCup =
-    smaller.kind === 'ball' &&
-    larger.kind === 'hole' &&
-    smaller.ellipse.majorRadius < 0.52 * larger.ellipse.majorRadius;
-  return (
-    !isBallAtCup && getRelativeRadius(larger.ellipse, smaller.ellipse.x, smaller.ellipse.y) < 1
-  );
+  return reconcileCandidates(candidates, search.upAngleRad);
 }

@@ -25,14 +25,14 @@ const RING_LENGTH = RING_COLUMNS.length;
 /** A flagstick, a shadow or a neighbouring ball may cover the rest of the ring. */
 const MIN_TURF_CELL_COUNT = 5;
 /** In luma levels, beyond the texture of the ring. */
-const MIN_CONTRAST = 14;
+const MIN_CONTRAST = 10;
 
 /** Finds the local maxima of centre-surround contrast: objects of about 1.5 to 5 cells across. */
 export function findSeeds(level: PyramidLevel, area: SearchArea): Seed[] {
   const { cellSize, width, height, luma } = level;
   const contrasts = computeContrasts(level, area);
   const seeds: Seed[] = [];
-  for (let cell = width; cell < width * (height - 1); cell++) {
+  for (let cell = 0; cell < width * height; cell++) {
     const contrast = contrasts[cell];
     if (contrast >= MIN_CONTRAST && isLocalMaximum(contrasts, cell, width)) {
       const column = cell % width;
@@ -61,11 +61,11 @@ function computeContrasts(level: PyramidLevel, area: SearchArea): Float32Array {
   const radius = area.radiusPx / cellSize;
   const centerColumn = area.x / cellSize;
   const centerRow = area.y / cellSize;
-  const lastRow = Math.min(height - 2, centerRow + radius);
-  for (let row = Math.max(1, Math.ceil(centerRow - radius)); row <= lastRow; row++) {
+  const lastRow = Math.min(height - 1, centerRow + radius);
+  for (let row = Math.max(0, Math.ceil(centerRow - radius)); row <= lastRow; row++) {
     const halfChord = Math.sqrt(Math.max(0, radius * radius - (row - centerRow) ** 2));
-    const firstColumn = Math.max(1, Math.ceil(centerColumn - halfChord));
-    const lastColumn = Math.min(width - 2, centerColumn + halfChord);
+    const firstColumn = Math.max(0, Math.ceil(centerColumn - halfChord));
+    const lastColumn = Math.min(width - 1, centerColumn + halfChord);
     for (let column = firstColumn; column <= lastColumn; column++) {
       const cell = row * width + column;
       // Plain turf resembles the cell above or below it, which rejects most cells cheaply.
@@ -102,14 +102,14 @@ function computeContrast(
     turfCellCount += isTurfColor(luma[ringCell], cb, cr) ? 1 : 0;
     distances[index] = getColorDistance(luma, chroma, cell, ringCell);
   }
-  const distance = selectThirdSmallest(distances);
+  const distance = sortRing(distances)[RING_LENGTH - MIN_TURF_CELL_COUNT];
   if (turfCellCount < MIN_TURF_CELL_COUNT || distance < MIN_CONTRAST) {
     return 0;
   }
   for (let index = 0; index < RING_LENGTH; index++) {
     distances[index] = getColorDistance(luma, chroma, ring[index], ring[(index + 1) % RING_LENGTH]);
   }
-  return distance - 1.5 * selectThirdSmallest(distances);
+  return distance - 1.5 * sortRing(distances)[2];
 }
 
 function getRingCell(level: PyramidLevel, column: number, row: number, index: number): number {
@@ -133,28 +133,31 @@ function getColorDistance(
   return Math.abs(luma[first] - luma[second]) + CHROMA_WEIGHT * (cbChange + crChange);
 }
 
-function selectThirdSmallest(values: Float32Array): number {
-  let first = Infinity;
-  let second = Infinity;
-  let third = Infinity;
-  for (let index = 0; index < RING_LENGTH; index++) {
+/** Sorts `values` in place. An insertion sort is faster than a call of `sort` for eight values. */
+function sortRing(values: Float32Array): Float32Array {
+  for (let index = 1; index < RING_LENGTH; index++) {
     const value = values[index];
-    if (value < third) {
-      third = value < second ? second : value;
-      second = value < first ? first : value < second ? value : second;
-      first = value < first ? value : first;
+    let slot = index;
+    for (; slot > 0 && values[slot - 1] > value; slot--) {
+      values[slot] = values[slot - 1];
     }
+    values[slot] = value;
   }
-  return third;
+  return values;
 }
 
 /** Of equal neighbours, the first in row-major order wins. */
 function isLocalMaximum(values: Float32Array, cell: number, width: number): boolean {
   const value = values[cell];
-  const above = cell - width;
-  const below = cell + width;
-  return (
-    value > Math.max(values[above - 1], values[above], values[above + 1], values[cell - 1]) &&
-    value >= Math.max(values[cell + 1], values[below - 1], values[below], values[below + 1])
-  );
+  const column = cell % width;
+  for (let rowStep = -width; rowStep <= width; rowStep += width) {
+    for (let step = column > 0 ? -1 : 0; step <= (column < width - 1 ? 1 : 0); step++) {
+      const neighbor = cell + rowStep + step;
+      const neighborValue = values[neighbor] ?? 0;
+      if (neighborValue > value || (neighborValue === value && neighbor < cell)) {
+        return false;
+      }
+    }
+  }
+  return true;
 }
