@@ -104,12 +104,20 @@ test('a BOM and CRLF line endings change nothing', () => {
   expect(readAllFrames()[2].cameraToWorld).toEqual(expectedPose);
 });
 
+test.each([';', '\t'])('cells may be separated by %j', (delimiter) => {
+  writeText(
+    'odometry.csv',
+    ...[HEADER, `0, 0, ${POSE_CELLS}`].map((line) => line.replaceAll(',', delimiter))
+  );
+  expect(readAllFrames()[0].cameraToWorld[13]).toBe(1.4);
+});
+
 test.each([
   ['odometry.csv', [HEADER], 'the file has no frames'],
   [
     'odometry.csv',
     ['timestamp, frame, x, y, z'],
-    'the first line must be a comma-separated header, and it lacks qx',
+    'the first line must be a header, and it lacks qx',
   ],
   ['odometry.csv', [HEADER, '0, 0, , 1, 0, 0, 0, 0, 1'], 'line 2: x: expected a number, found ""'],
   ['odometry.csv', [HEADER, '0, 0, 0, 1, 0, 0, 0, 0, 0'], 'line 2: the quaternion'],

@@ -1,4 +1,4 @@
-import { parse } from 'csv-parse/sync';
+import { type Options, parse } from 'csv-parse/sync';
 import { Matrix4 } from 'three/src/math/Matrix4.js';
 import { Quaternion } from 'three/src/math/Quaternion.js';
 import { z } from 'zod';
@@ -17,12 +17,6 @@ export interface OdometryRow {
   readonly intrinsics: CameraIntrinsics | null;
 }
 
-const CSV_OPTIONS = {
-  trim: true,
-  skip_empty_lines: true,
-  skip_records_with_empty_values: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-};
 const REQUIRED_COLUMNS = ['timestamp', 'frame', 'x', 'y', 'z', 'qx', 'qy', 'qz', 'qw'];
 const QUATERNION_LENGTH_TOLERANCE = 0.01;
 /** A session's origin is where it started, so a larger coordinate is a corrupt value. */
@@ -66,13 +60,23 @@ const puttSchema = z.object({
   stimp: z.number().min(STIMP_RANGE.min).max(STIMP_RANGE.max),
 });
 
+/** A spreadsheet may have saved the file with semicolons or tabs, or with the padding in quotes. */
+function getCsvOptions(text: string): Options {
+  return {
+    delimiter: /[;\t]/.exec(text.split('\n', 1)[0].trim())?.[0] ?? ',',
+    record_delimiter: ['\r\n', '\n', '\r'],
+    trim: true,
+    cast: (cell) => cell.trim(),
+    skip_empty_lines: true,
+    skip_records_with_empty_values: true,
+  };
+}
+
 function parseHeader(cells: string[]): string[] {
   const columns = cells.map((cell) => cell.toLowerCase());
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
-    throw new Error(
-      `the first line must be a comma-separated header, and it lacks ${missingColumns.join(', ')}`
-    );
+    throw new Error(`the first line must be a header, and it lacks ${missingColumns.join(', ')}`);
   }
   const repeatedColumn = columns.find((column, index) => column && columns.indexOf(column) < index);
   if (repeatedColumn) {
@@ -110,7 +114,7 @@ function assertAscending(previous: OdometryRow, row: OdometryRow): void {
 
 export function parseOdometry(text: string): OdometryRow[] {
   const records = parse<{ record: Record<string, string>; info: { lines: number } }>(text, {
-    ...CSV_OPTIONS,
+    ...getCsvOptions(text),
     columns: parseHeader,
     info: true,
   });
@@ -131,10 +135,10 @@ export function parseOdometry(text: string): OdometryRow[] {
 }
 
 export function parseCameraMatrix(text: string): CameraIntrinsics {
-  const rows = parse(text, CSV_OPTIONS);
-  if (rows.length !== 3 || rows[0].length !== 3) {
+  const rows = parse(text, getCsvOptions(text)).map((cells) => cells.filter((cell) => cell !== ''));
+  if (rows.length !== 3 || rows.some((cells) => cells.length !== 3)) {
     throw new Error(
-      `expected 3 rows of 3 comma-separated numbers, found ${rows.length} rows of ${rows[0]?.length ?? 0}`
+      `expected 3 rows of 3 numbers, found row lengths [${rows.map((cells) => cells.length)}]`
     );
   }
   const [[fx, , cx], [, fy, cy]] = rows;

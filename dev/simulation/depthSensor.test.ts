@@ -1,6 +1,6 @@
-import { createGroundDepthRenderer } from './groundDepth';
-import { createProceduralGreen, type Green } from './green';
 import { createDepthSensor } from './depthSensor';
+import { createProceduralGreen, type Green } from './green';
+import { createGroundDepthRenderer } from './groundDepth';
 import { createRandom, type Random } from './random';
 import type { Scene } from './scene';
 import { DEPTH_INTRINSICS, DEPTH_WIDTH, type PhoneBias } from './sensorModel';
