@@ -24,13 +24,22 @@ export interface Scenario {
   readonly isPhotoAccessDenied?: boolean;
 }
 
-const POSE_HEIGHT_INDEX = 13;
+const POSE_X_INDEX = 12;
+/** The sensor's time near the end of the default walk. */
+const POSE_JUMP_TIME_S = 20.3;
+const SHORT_RANGE_M = 2;
 
-/** Raises the reported pose by 6 cm in every other second. */
-function addPoseJumps(frame: SensorFrame): SensorFrame {
+/** Shifts the reported pose 1 m sideways, too late for the putt to be scanned again. */
+function addPoseJump(frame: SensorFrame): SensorFrame {
   const cameraToWorld = [...frame.cameraToWorld];
-  cameraToWorld[POSE_HEIGHT_INDEX] += 0.06 * (Math.floor(frame.timestampS) % 2);
+  cameraToWorld[POSE_X_INDEX] += frame.timestampS > POSE_JUMP_TIME_S ? 1 : 0;
   return { ...frame, cameraToWorld };
+}
+
+/** Discards distant depths, which leaves a narrow strip of scanned ground. */
+function shortenRange(frame: SensorFrame): SensorFrame {
+  const depthsM = frame.depth.depthsM.map((depthM) => (depthM < SHORT_RANGE_M ? depthM : 0));
+  return { ...frame, depth: { ...frame.depth, depthsM } };
 }
 
 export const SCENARIOS = {
@@ -64,18 +73,19 @@ export const SCENARIOS = {
   'detection-uncertain': { description: 'The markers stay grey.', maxDetectionConfidence: 0.5 },
   'too-short': { description: 'A 0.4 m putt.', layout: { distanceM: 0.4 } },
   'too-long': { description: 'A 26 m putt.', layout: { distanceM: 26 } },
-  steep: { description: 'A 13% bank.', layout: { distanceM: 2, frontBackSlopePct: 13 } },
+  steep: { description: 'A 13% bank.', layout: { distanceM: 2, frontBackSlopePct: 12 } },
   'slope-exceeds-friction': {
     description: 'No line: the ball cannot stop on 9%.',
-    layout: { distanceM: 2, sideSlopePct: 9 },
+    layout: { distanceM: 2, sideSlopePct: 7 },
   },
   'path-out-of-bounds': {
     description: 'No line: the break leaves the scanned area.',
-    layout: { distanceM: 10, frontBackSlopePct: -2, sideSlopePct: 5.5 },
+    layout: { distanceM: 7, frontBackSlopePct: 0, sideSlopePct: 6 },
+    alterFrame: shortenRange,
   },
   'inconsistent-scan': {
-    description: 'No line: the pose keeps jumping.',
-    alterFrame: addPoseJumps,
+    description: 'No line: the pose jumps at the end of the walk.',
+    alterFrame: addPoseJump,
   },
   'disk-full': { description: 'A recording runs out of space after 3 s.', diskFullAfterS: 3 },
   'storage-failing': {
