@@ -32,6 +32,8 @@ interface AppTextProps extends TextProps {
   readonly color?: ColorName;
   readonly hasGlow?: boolean;
   readonly isCentered?: boolean;
+  /** Draws the text at this multiple of its size, whatever the system's text size. For graphics. */
+  readonly fixedScale?: number;
   /** The language of the text, where it is not the app's. */
   readonly language?: Language;
 }
@@ -41,18 +43,21 @@ export function AppText({
   color = 'text',
   hasGlow,
   isCentered,
+  fixedScale,
   language,
   style,
   ...textProps
 }: AppTextProps): ReactNode {
   const typography = useTypography(language);
-  const { fontSize, font, maxScale } = VARIANTS[variant];
+  const { font, maxScale } = VARIANTS[variant];
+  const fontSize = VARIANTS[variant].fontSize * (fixedScale ?? 1);
   const lineHeightRatio = TIGHT_VARIANTS.includes(variant)
     ? TIGHT_LINE_HEIGHT_RATIO
     : typography.lineHeightRatio;
 
   return (
     <Text
+      allowFontScaling={fixedScale === undefined}
       maxFontSizeMultiplier={maxScale}
       accessibilityLanguage={language}
       style={[

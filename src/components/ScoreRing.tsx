@@ -48,7 +48,7 @@ export function ScoreRing({ score, size = 'large' }: ScoreRingProps): ReactNode 
           )}
         </G>
       </Svg>
-      <AppText variant={textVariant} allowFontScaling={false}>
+      <AppText variant={textVariant} fixedScale={1}>
         {Math.round(shownScore)}
       </AppText>
     </View>

@@ -68,7 +68,7 @@ export function SensitivitySlider({ value, onChange, style }: SensitivitySliderP
         {LEVELS.map((level) => (
           <View key={level} style={[styles.stop, level === value && styles.thumb]}>
             {level === value ? (
-              <AppText variant="captionStrong" color="onPrimary" allowFontScaling={false}>
+              <AppText variant="captionStrong" color="onPrimary" fixedScale={1}>
                 {level}
               </AppText>
             ) : (

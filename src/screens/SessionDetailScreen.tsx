@@ -56,7 +56,7 @@ export function SessionDetailScreen({
           action={record && deleteButton}
         />
       }>
-      {/* Unmounting the view releases its video players before their files are deleted. */}
+      {/* Unmounting the view stops its video players, whose files are being deleted. */}
       {deletionStep !== 'deleting' &&
         (record ? (
           <SessionDetailView record={record} />

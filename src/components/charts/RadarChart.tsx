@@ -38,7 +38,12 @@ const GRID_PATH = [
   ...SCORE_DIMENSIONS.map((_, index) => toPolylinePath([CENTER, getVertex(index, 100)])),
 ].join(' ');
 
-export function RadarChart({ scores }: { readonly scores: Scores }): ReactNode {
+interface RadarChartProps {
+  readonly scores: Scores;
+  readonly textScale?: number;
+}
+
+export function RadarChart({ scores, textScale = 1 }: RadarChartProps): ReactNode {
   const { t } = useTranslation();
   const gradientId = useId();
   const vertices = SCORE_DIMENSIONS.map((dimension, index) => getVertex(index, scores[dimension]));
@@ -74,10 +79,10 @@ export function RadarChart({ scores }: { readonly scores: Scores }): ReactNode {
       </Svg>
       {SCORE_DIMENSIONS.map((dimension) => (
         <View key={dimension} style={[styles.label, LABEL_BOXES[dimension]]}>
-          <AppText variant="micro" color="muted" isCentered allowFontScaling={false}>
+          <AppText variant="micro" color="muted" isCentered fixedScale={textScale}>
             {t(`dimension.${dimension}`)}
           </AppText>
-          <AppText variant="labelStrong" isCentered allowFontScaling={false}>
+          <AppText variant="labelStrong" isCentered fixedScale={textScale}>
             {scores[dimension]}
           </AppText>
         </View>

@@ -52,6 +52,11 @@ export function AttemptComparison({ record }: AttemptComparisonProps): ReactNode
 
 const styles = StyleSheet.create({
   comparison: { gap: spacing.md },
-  verdict: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  verdict: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    marginBottom: spacing.xs,
+  },
   sentences: { flex: 1, gap: 2 },
 });

@@ -11,18 +11,40 @@ import { useFormat } from '~/hooks/useFormat';
 import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
-const GRID_ROWS = [
-  ['distance', 'effectiveDistance', 'break'],
-  ['frontBack', 'sideSlope', 'uncertainty'],
-] as const;
-/** The middle column holds the longest label and value. */
-const COLUMN_WEIGHTS = [1.14, 1.32, 0.78];
+/** The rows of the grid, by its column count. */
+const GRID_ROWS = {
+  1: [
+    ['distance'],
+    ['effectiveDistance'],
+    ['frontBack'],
+    ['sideSlope'],
+    ['break'],
+    ['uncertainty'],
+  ],
+  2: [
+    ['distance', 'effectiveDistance'],
+    ['frontBack', 'sideSlope'],
+    ['break', 'uncertainty'],
+  ],
+  3: [
+    ['distance', 'effectiveDistance', 'break'],
+    ['frontBack', 'sideSlope', 'uncertainty'],
+  ],
+} as const;
+/** The second column holds the longest label and value. */
+const COLUMN_WEIGHTS = [1, 1.18, 0.7];
+
+interface ReadSummaryProps {
+  readonly result: ReadResult;
+  /** Three keep a panel over the camera low; two suit a narrow card. Large text gets one. */
+  readonly columnCount?: 2 | 3;
+}
 
 /** The aim and pace, large, over the other values of a read. Screen readers get one summary. */
-export function ReadSummary({ result }: { readonly result: ReadResult }): ReactNode {
+export function ReadSummary({ result, columnCount = 3 }: ReadSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const isStacked = useHasLargeText();
+  const rows = GRID_ROWS[useHasLargeText() ? 1 : columnCount];
 
   // An uncertainty that rounds to zero would claim a perfect aim.
   const minUncertaintyCm = fromDisplayValue(
@@ -53,12 +75,10 @@ export function ReadSummary({ result }: { readonly result: ReadResult }): ReactN
         <CaptionRow start={values.aimWords} end={t('read.paceCaption')} />
       </View>
       <Divider />
-      {GRID_ROWS.map((row) => (
-        <View key={row[0]} style={isStacked ? styles.stack : styles.row}>
+      {rows.map((row) => (
+        <View key={row[0]} style={styles.row}>
           {row.map((name, columnIndex) => (
-            <View
-              key={name}
-              style={!isStacked && [styles.cell, { flex: COLUMN_WEIGHTS[columnIndex] }]}>
+            <View key={name} style={[styles.cell, { flex: COLUMN_WEIGHTS[columnIndex] }]}>
               <AppText variant="caption" color="muted">
                 {t(`read.${name}`)}
               </AppText>
@@ -86,8 +106,8 @@ function CaptionRow({ start, end }: { readonly start: string; readonly end: stri
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  row: { flexDirection: 'row', gap: spacing.xs },
-  stack: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+
   cell: { justifyContent: 'space-between' },
   headline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   aim: { flex: 1 },

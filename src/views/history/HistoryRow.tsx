@@ -30,6 +30,7 @@ export const HistoryRow = memo(function HistoryRow({
       overshootRight={false}
       onSwipeableOpenStartDrag={() => setIsSwipedOpen(true)}
       onSwipeableClose={() => setIsSwipedOpen(false)}
+      containerStyle={styles.container}
       childrenContainerStyle={styles.row}
       renderRightActions={() => (
         <Touchable
@@ -62,12 +63,14 @@ export const HistoryRow = memo(function HistoryRow({
 });
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: spacing.edge },
+  // The row's right padding becomes the gap before Delete; the margin makes up the screen's edge.
+  container: { marginRight: spacing.edge - spacing.sm },
+  row: { paddingLeft: spacing.edge, paddingRight: spacing.sm },
   delete: {
     minWidth: 76,
     alignItems: 'center',
     justifyContent: 'center',
-    marginRight: spacing.edge,
+    marginRight: spacing.sm,
     paddingHorizontal: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.danger,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '~/atoms/AppText';
 import { Card } from '~/atoms/Card';
@@ -13,9 +13,12 @@ import { ReadSummary } from '~/components/read/ReadSummary';
 import type { SessionRecord } from '~/core/session/types';
 import { useFormat } from '~/hooks/useFormat';
 
+const MIN_THREE_COLUMN_WINDOW_WIDTH = 390;
+
 export function SessionDetailView({ record }: { readonly record: SessionRecord }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isNarrow = useWindowDimensions().width < MIN_THREE_COLUMN_WINDOW_WIDTH;
   const { session, result, attempt, clips } = record;
   const createdAt = new Date(session.createdAt);
   const facts = [
@@ -39,7 +42,7 @@ export function SessionDetailView({ record }: { readonly record: SessionRecord }
         <PuttPlot ball={session.ballPos} hole={session.holePos} result={result} />
       )}
       <Card>
-        <ReadSummary result={result} />
+        <ReadSummary result={result} columnCount={isNarrow ? 2 : 3} />
       </Card>
       {clips.length > 0 && <SectionTitle title={t('clip.title')} />}
       {clips.map((clip) => (

@@ -12,9 +12,11 @@ import type { ProgressSummary } from '~/core/practice/progress';
 import { useFormat } from '~/hooks/useFormat';
 import { colors, spacing } from '~/theme';
 
-/** In points. The layout is fixed, so that the image is the same on every phone. */
-export const SCORECARD_SIZE = { width: 360, height: 450 } as const;
+/** In points: fixed, so that every phone makes the same image, and 1080 px wide on a 2x screen. */
+export const SCORECARD_SIZE = { width: 540, height: 675 } as const;
 
+const TEXT_SCALE = 1.5;
+const FRAME_VIEW_BOX = '0 0 360 450';
 const FRAME_PATH = 'M22 10H338q12 0 12 12V428q0 12 -12 12H22q-12 0 -12 -12V22q0 -12 12 -12Z';
 
 interface ScorecardProps {
@@ -35,35 +37,30 @@ export function Scorecard({ summary, date, ref }: ScorecardProps): ReactNode {
     // A collapsed view has no native counterpart to capture.
     <View ref={ref} collapsable={false} style={styles.card}>
       <Backdrop />
-      <Svg {...SCORECARD_SIZE} style={StyleSheet.absoluteFill}>
+      <Svg {...SCORECARD_SIZE} viewBox={FRAME_VIEW_BOX} style={StyleSheet.absoluteFill}>
         <GlowPath path={FRAME_PATH} stroke={colors.primary} width={1.5} />
       </Svg>
       <View style={styles.header}>
-        <Wordmark fontSize={17} />
-        <AppText variant="caption" color="muted" allowFontScaling={false}>
+        <Wordmark fontSize={26} />
+        <AppText variant="caption" color="muted" fixedScale={TEXT_SCALE}>
           {format.longDate(date)}
         </AppText>
       </View>
       <View accessible style={styles.total}>
-        <AppText
-          variant="hero"
-          color="primary"
-          hasGlow
-          allowFontScaling={false}
-          style={styles.score}>
+        <AppText variant="hero" color="primary" hasGlow fixedScale={2.3}>
           {summary.averages.total}
         </AppText>
         <View style={styles.totalText}>
-          <AppText variant="label" allowFontScaling={false}>
+          <AppText variant="label" fixedScale={TEXT_SCALE}>
             {t('scorecard.score')}
           </AppText>
-          <AppText variant="caption" color="muted" allowFontScaling={false}>
+          <AppText variant="caption" color="muted" fixedScale={TEXT_SCALE}>
             {t('scorecard.average', { count: summary.averagedCount })}
           </AppText>
         </View>
       </View>
-      <RadarChart scores={summary.averages} />
-      <AppText variant="caption" color="muted" isCentered allowFontScaling={false}>
+      <RadarChart scores={summary.averages} textScale={TEXT_SCALE} />
+      <AppText variant="caption" color="muted" isCentered fixedScale={TEXT_SCALE}>
         {highlights.join(' · ')}
       </AppText>
     </View>
@@ -74,11 +71,11 @@ const styles = StyleSheet.create({
   card: {
     ...SCORECARD_SIZE,
     justifyContent: 'space-between',
-    paddingHorizontal: 28,
-    paddingVertical: spacing.xl + 2,
+    paddingHorizontal: 44,
+    paddingVertical: 40,
   },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  score: { fontSize: 62, lineHeight: 80 },
+  total: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
+
   totalText: { flex: 1 },
 });

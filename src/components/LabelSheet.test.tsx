@@ -1,0 +1,18 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { LabelSheet } from './LabelSheet';
+import { pressControl, renderUi } from '../../dev/testing/renderUi';
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+it.each([
+  ['  Back tier ', 'Back tier'],
+  ['   ', null],
+])('saves the text %j as %j', async (text, expected) => {
+  const onSave = jest.fn();
+  await renderUi(<LabelSheet isVisible onSave={onSave} onClose={jest.fn()} />);
+  fireEvent.changeText(screen.getByLabelText('Label'), text);
+  await pressControl('Save label');
+  expect(onSave).toHaveBeenCalledWith(expected);
+});
