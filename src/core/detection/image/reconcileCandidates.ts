@@ -4,6 +4,8 @@ import { RADIUS_M } from '../objectRadii';
 
 /** A ball in or at a cup overlaps it, but is 0.4 times its size. */
 const MAX_BALL_TO_CUP_RATIO = 0.52;
+/** An ellipse hardly higher than the ball in it is that ball and its shadow. */
+const MAX_BALL_TO_MINOR_AXIS_RATIO = 0.68;
 /** Outlines are accurate to about 15%, and the edge of a wide lens stretches them as much. */
 const MAX_SCALE_RATIO = 1.45;
 /** Only candidates of at least this confidence say what the scale of the image is. */
@@ -48,7 +50,8 @@ function isSameObject(first: Candidate, second: Candidate): boolean {
   const isBallAtCup =
     smaller.kind === 'ball' &&
     larger.kind === 'hole' &&
-    smaller.ellipse.majorRadius < MAX_BALL_TO_CUP_RATIO * larger.ellipse.majorRadius;
+    smaller.ellipse.majorRadius < MAX_BALL_TO_CUP_RATIO * larger.ellipse.majorRadius &&
+ smaller.ellipse.majorRadius < MAX_BALL_TO_MINOR_AXIS_RATIO * larger.ellipse.minorRadius;
   return (
     !isBallAtCup && getRelativeRadius(larger.ellipse, smaller.ellipse.x, smaller.ellipse.y) < 1
   );
