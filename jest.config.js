@@ -1,10 +1,15 @@
 const common = {
   transform: { '\\.mjs$': 'babel-jest' },
-  moduleNameMapper: { '^~/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^~/(.*)$': '<rootDir>/src/$1',
+    // Metro follows this entry's `react-native` field. Jest would take a build without worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/dev/dist'],
   // These packages ship ES modules or JSX.
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@formatjs|@dr.pogodin|toggle-switch-react-native|d3-random|fast-png|iobuffer))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@formatjs|@dr.pogodin|toggle-switch-react-native|d3-random|fast-png|iobuffer|three/src))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -12,9 +17,9 @@ const common = {
 
 /** Tests of code that differs between the platforms, or that drive the whole app. */
 const bothPlatformPatterns = [
-  '<rootDir>/src/acceptance/**/*.test.tsx',
-  '<rootDir>/src/services/device/**/*.test.ts',
-  '<rootDir>/modules/*/src/**/*.test.ts',
+  '**/src/acceptance/**/*.test.tsx',
+  '**/src/services/device/**/*.test.ts',
+  '**/modules/depth-scanner/src/createArScene.test.ts',
 ];
 
 function createPlatformProject(platform, testMatch) {

@@ -1,18 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '~/atoms/IconButton';
+import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 
 export function CloseButton(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <IconButton
-      icon="close"
-      variant="hud"
-      label={t('scan.close')}
-      onPress={() => navigation.goBack()}
-    />
-  );
+  const closeCamera = useCloseCamera();
+  return <IconButton icon="close" variant="hud" label={t('scan.close')} onPress={closeCamera} />;
 }

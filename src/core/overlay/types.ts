@@ -23,10 +23,10 @@ export interface OverlayLayer {
 export const OVERLAY_LAYER_NAMES = [
   'heatmap',
   'unscannedCorridor',
+  'markers',
   'margin',
   'guessPath',
   'read',
-  'markers',
   'rollingBall',
 ] as const;
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +10,7 @@ import { SaveButton } from '~/components/hud/SaveButton';
 import { AttemptComparison } from '~/components/read/AttemptComparison';
 import type { ReadRecord, ReadSession } from '~/hooks/scan/useReadSession';
 import { spacing } from '~/theme';
+import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 
 interface ComparisonViewProps {
   readonly record: ReadRecord;
@@ -26,7 +26,7 @@ export function ComparisonView({
   onNextPutt,
 }: ComparisonViewProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeCamera = useCloseCamera();
 
   const footer = (
     <>
@@ -45,13 +45,7 @@ export function ComparisonView({
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('result.comparison')}
-          backIcon="close"
-          onBack={() => navigation.goBack()}
-        />
-      }
+      header={<ScreenHeader title={t('result.comparison')} backIcon="close" onBack={closeCamera} />}
       footer={footer}>
       <AttemptComparison record={record} />
     </Screen>

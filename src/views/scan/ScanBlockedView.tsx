@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Button } from '~/atoms/Button';
 import { ArCoreDisclosure } from '~/components/ArCoreDisclosure';
 import { StatusScreen } from '~/components/StatusScreen';
 import { useSingleFlight } from '~/hooks/useSingleFlight';
+import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 
 const ICONS = {
   failed: 'camera-off-outline',
@@ -21,7 +21,7 @@ interface ScanBlockedViewProps {
 /** A state in which the camera cannot run until the golfer acts. */
 export function ScanBlockedView({ reason, onAction }: ScanBlockedViewProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeCamera = useCloseCamera();
   const action = useSingleFlight(onAction);
   return (
     <StatusScreen
@@ -31,7 +31,7 @@ export function ScanBlockedView({ reason, onAction }: ScanBlockedViewProps): Rea
       body={t(`scan.${reason}.body`)}>
       {reason === 'needsArCore' && <ArCoreDisclosure />}
       <Button label={t(`scan.${reason}.action`)} isBusy={action.isRunning} onPress={action.run} />
-      <Button variant="secondary" label={t('common.close')} onPress={() => navigation.goBack()} />
+      <Button variant="secondary" label={t('common.close')} onPress={closeCamera} />
     </StatusScreen>
   );
 }
