@@ -57,10 +57,10 @@ export function GuessInput({ dimension, field, onEdit, inputRef }: GuessInputPro
             }
             value={field.sign}
             onChange={(sign) => onEdit({ type: 'setSign', sign })}
-            style={styles.leading}
+            style={styles.directions}
           />
         ) : (
-          <AppText variant="label" style={styles.leading}>
+          <AppText variant="label" style={styles.label}>
             {label}
           </AppText>
         )}
@@ -107,7 +107,7 @@ export function GuessInput({ dimension, field, onEdit, inputRef }: GuessInputPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: 14 },
+  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.md },
   invalid: { borderColor: colors.danger },
   row: {
     flexDirection: 'row',
@@ -116,15 +116,18 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.sm,
   },
-  leading: { flexGrow: 1, flexBasis: 110 },
+  label: { flexGrow: 1, flexBasis: 110 },
+  directions: { flexGrow: 1, flexShrink: 1 },
   value: { flexDirection: 'row', alignItems: 'center' },
   input: {
-    width: 52,
+    width: 50,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     minHeight: MIN_TOUCH_SIZE,
     padding: 0,
     color: colors.text,
     fontSize: 20,
     textAlign: 'right',
   },
-  unit: { minWidth: 32, paddingLeft: spacing.xs, paddingTop: spacing.xs },
+  unit: { minWidth: 30, paddingLeft: spacing.xs, paddingTop: spacing.xs },
 });
