@@ -1,6 +1,7 @@
 import { getSpeedMps, type Roll, type RollState } from './integrateRoll';
 import { toAimHeadingRad, type Putt } from './launch';
 import { getDecelerationMps2, ROLLING_GRAVITY_MPS2 } from './physics';
+import { subdivideRoll } from './sampleRoll';
 import type { PuttSolution } from './solvePutt';
 import { createPuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
@@ -34,9 +35,13 @@ const ZERO_ADJOINT: Adjoint = { byX: 0, byZ: 0, byVelocityX: 0, byVelocityZ: 0 }
  * surface's gradient, with the launch speed solved again. docs/physics.md has the derivation.
  */
 export function* computeAimWeights(putt: Putt, solution: PuttSolution): Steps<GradientWeight[]> {
-  const { approachPath, path } = solution.roll;
+  // Heun's method needs shorter steps than the roll's own integrator.
+  const approachPath = subdivideRoll(solution.roll.approachPath);
   const entry = approachPath[approachPath.length - 1];
-  const overshootPath = [entry, ...path.filter(({ timeS }) => timeS > entry.timeS)];
+  const overshootPath = subdivideRoll([
+    entry,
+    ...solution.roll.path.filter(({ timeS }) => timeS > entry.timeS),
+  ]);
   const approach = linearizeRoll(putt, approachPath);
   const overshoot = linearizeRoll(putt, overshootPath);
   yield;

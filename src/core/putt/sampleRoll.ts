@@ -5,13 +5,16 @@ import type { GroundPoint } from '../geometry/types';
 /** The function is nearly linear within one step, so this reaches a few micrometres. */
 const CROSSING_ITERATION_COUNT = 4;
 
-/** Cubic Hermite interpolation of the position; linear interpolation of the rest. */
-export function interpolateState(from: RollState, to: RollState, fraction: number): RollState {
+/** Cubic Hermite interpolation of the position, with its derivative as the velocity. */
+function interpolateState(from: RollState, to: RollState, fraction: number): RollState {
   const stepS = to.timeS - from.timeS;
   const remainder = 1 - fraction;
   const toWeight = fraction * fraction * (3 - 2 * fraction);
   const fromVelocityS = stepS * fraction * remainder * remainder;
   const toVelocityS = -stepS * fraction * fraction * remainder;
+  const toWeightRate = (6 * fraction * remainder) / stepS;
+  const fromVelocityRate = remainder * (1 - 3 * fraction);
+  const toVelocityRate = fraction * (3 * fraction - 2);
   const deltaX = to.x - from.x;
   const deltaZ = to.z - from.z;
   return {
@@ -19,8 +22,10 @@ export function interpolateState(from: RollState, to: RollState, fraction: numbe
     z: from.z + toWeight * deltaZ + fromVelocityS * from.velocityZ + toVelocityS * to.velocityZ,
     timeS: from.timeS + fraction * stepS,
     lengthM: remainder * from.lengthM + fraction * to.lengthM,
-    velocityX: remainder * from.velocityX + fraction * to.velocityX,
-    velocityZ: remainder * from.velocityZ + fraction * to.velocityZ,
+    velocityX:
+      toWeightRate * deltaX + fromVelocityRate * from.velocityX + toVelocityRate * to.velocityX,
+    velocityZ:
+      toWeightRate * deltaZ + fromVelocityRate * from.velocityZ + toVelocityRate * to.velocityZ,
   };
 }
 
@@ -64,6 +69,13 @@ export function findClosestApproach(roll: Roll, target: GroundPoint): RollState 
 /** The part of `roll` up to `end`, which is a state on it. */
 export function truncateRoll(roll: Roll, end: RollState): Roll {
   return [...roll.filter(({ timeS }) => timeS < end.timeS), end];
+}
+
+/** Inserts the midpoint of every step. */
+export function subdivideRoll(roll: Roll): Roll {
+  return roll.flatMap((state, index) =>
+    index === 0 ? [state] : [interpolateState(roll[index - 1], state, 0.5), state]
+  );
 }
 
 /** `count` states from the first to the last, evenly spaced in time or in arc length. */
