@@ -17,6 +17,8 @@ export interface OdometryRow {
   readonly intrinsics: CameraIntrinsics | null;
 }
 
+type CsvOptions = Omit<Options, 'columns' | 'on_record' | 'onRecord'>;
+
 const REQUIRED_COLUMNS = ['timestamp', 'frame', 'x', 'y', 'z', 'qx', 'qy', 'qz', 'qw'];
 const QUATERNION_LENGTH_TOLERANCE = 0.01;
 /** A session's origin is where it started, so a larger coordinate is a corrupt value. */
@@ -61,7 +63,7 @@ const puttSchema = z.object({
 });
 
 /** A spreadsheet may have saved the file with semicolons or tabs, or with the padding in quotes. */
-function getCsvOptions(text: string): Options {
+function getCsvOptions(text: string): CsvOptions {
   return {
     delimiter: /[;\t]/.exec(text.split('\n', 1)[0].trim())?.[0] ?? ',',
     record_delimiter: ['\r\n', '\n', '\r'],
