@@ -23,8 +23,8 @@ export interface AppPageOptions {
 type Point = readonly [x: number, y: number];
 type Role = Parameters<Page['getByRole']>[0];
 
-/** The first page load waits for Metro's cold build, and a scan runs slowly on a busy machine. */
-const LOAD_TIMEOUT_MS = 600_000;
+/** For Metro's cold build and for a whole walk, on a slow or busy machine. */
+const LONG_TIMEOUT_MS = 600_000;
 const ACTION_TIMEOUT_MS = 120_000;
 const LAYOUT_DELAY_MS = 200;
 const DEFAULT_SIZE: Size = { width: 390, height: 844 };
@@ -56,7 +56,7 @@ export class AppPage {
     // Without Metro's sockets, an edit cannot reload the page in mid-run.
     await page.routeWebSocket(/\/(hot|message)$/, () => {});
     const app = new AppPage(page);
-    await page.goto(`${url}/?scenario=${scenario}`, { timeout: LOAD_TIMEOUT_MS });
+    await page.goto(`${url}/?scenario=${scenario}`, { timeout: LONG_TIMEOUT_MS });
     return app;
   }
 
@@ -128,7 +128,9 @@ export class AppPage {
   }
 
   waitForWalkEnd(): Promise<void> {
-    return this.page.locator(`#${AR_CANVAS_ID}[data-walking=false]`).waitFor({ state: 'attached' });
+    return this.page
+      .locator(`#${AR_CANVAS_ID}[data-walking=false]`)
+      .waitFor({ state: 'attached', timeout: LONG_TIMEOUT_MS });
   }
 
   /** Waits for fonts, layout and the AR view to catch up with the last change. */

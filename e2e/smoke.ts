@@ -7,32 +7,28 @@ import { scanAndCompute } from './flows/steps';
 import { DEFAULT_LAYOUT } from '../dev/preview/course';
 import { runCommand } from '../dev/tools/command';
 
-const VALUE_NAMES = [
-  'aim',
-  'distance',
-  'effectiveDistance',
-  'break',
-  'frontBack',
-  'sideSlope',
-] as const;
+import en from '~/i18n/locales/en.json';
 
-/** The figure that follows a caption on the result card. */
-function getValueText(app: AppPage, name: (typeof VALUE_NAMES)[number]): Promise<string> {
-  return app.page
-    .getByText(app.translate(`read.${name}`), { exact: true })
-    .locator('xpath=following-sibling::*[1]')
-    .innerText();
+const VALUE_NAMES = ['aim', 'distance', 'effectiveDistance', 'break', 'frontBack', 'sideSlope'];
+
+/** The result card's values by name, parsed from the summary that a screen reader speaks. */
+async function readResultValues(app: AppPage): Promise<Record<string, string>> {
+  const pattern = new RegExp(
+    en.read.summary.replaceAll('.', '\\.').replaceAll(/{{(\w+)}}/g, '(?<$1>.+?)')
+  );
+  const summary = await app.page.getByLabel(pattern).getAttribute('aria-label');
+  return summary?.match(pattern)?.groups ?? {};
 }
 
 async function readAndSavePutt(app: AppPage): Promise<void> {
   await scanAndCompute(app);
+  const values = await readResultValues(app);
   for (const name of VALUE_NAMES) {
-    const text = await getValueText(app, name);
-    console.log(`${name}: ${text}`);
-    assert.ok(parseFloat(text) > 0, `Expected a positive ${name}, found "${text}"`);
+    console.log(`${name}: ${values[name]}`);
+    assert.ok(parseFloat(values[name]) > 0, `Expected a positive ${name}`);
   }
-  assert.equal(parseFloat(await getValueText(app, 'distance')), DEFAULT_LAYOUT.distanceM);
-  assert.match(await getValueText(app, 'aim'), /left/);
+  assert.equal(parseFloat(values.distance), DEFAULT_LAYOUT.distanceM);
+  assert.match(values.aim, /left/);
 
   await app.press('common.save');
   await app.waitForText('result.saved');

@@ -115,7 +115,7 @@ export class PreviewFrameSource implements FrameSource {
     const fault = this.pendingFault;
     if (fault && (fault.start === 'result' ? isLineDrawn() : camera.timeS >= fault.start)) {
       this.pendingFault = undefined;
-      camera.resetDrag();
+      camera.halt();
       return fault.state;
     }
     return state === 'initializing' || camera.isDragged ? 'tracking' : state;

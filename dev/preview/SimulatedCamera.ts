@@ -75,12 +75,14 @@ export class SimulatedCamera {
   }
 
   reset(): void {
-    this.resetDrag();
+    this.dragRad = { yaw: 0, pitch: 0 };
     this.step = { startS: 0, durationS: 0, startedAtMs: 0 };
   }
 
-  resetDrag(): void {
+  /** Comes to rest on the walk's own viewpoint. */
+  halt(): void {
     this.dragRad = { yaw: 0, pitch: 0 };
+    this.advance(0);
   }
 
   /** Advances simulated time. The view covers the step in real time and then waits for the next. */

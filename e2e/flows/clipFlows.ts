@@ -1,4 +1,4 @@
-import { createScrollStep, recordClip, scanAndCompute } from './steps';
+import { recordClip, scanAndCompute } from './steps';
 import type { Flow } from './types';
 
 export const CLIP_FLOWS: readonly Flow[] = [
@@ -22,7 +22,8 @@ export const CLIP_FLOWS: readonly Flow[] = [
         },
       },
       {
-        ...createScrollStep('session-clips'),
+        name: 'session-clips',
+        refresh: (app) => app.findControl('clip.saveToPhotos').scrollIntoViewIfNeeded(),
         async enter(app) {
           await app.press('scan.close');
           await app.press('tabs.history', 'tab');
@@ -41,6 +42,14 @@ export const CLIP_FLOWS: readonly Flow[] = [
           await scanAndCompute(app);
           await app.press('recording.record', 'switch');
           await app.waitForText('recording.diskFull');
+        },
+      },
+      {
+        name: 'result-after-background',
+        async enter(app) {
+          await app.press('common.close');
+          await app.switchAppAndReturn();
+          await app.waitForText('result.detached');
         },
       },
     ],

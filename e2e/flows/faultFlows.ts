@@ -46,6 +46,26 @@ export const FAULT_FLOWS: readonly Flow[] = [
     ],
   },
   {
+    scenario: 'detection-failed',
+    steps: [
+      {
+        name: 'scan-nothing-detected',
+        enter: (app) => app.press('home.readPutt').then(() => app.waitForWalkEnd()),
+      },
+      {
+        name: 'scan-marked-by-hand',
+        async enter(app) {
+          await app.press('scan.markBall');
+          await app.tap([0.5, 0.5]);
+          await app.waitForText('scan.guidance.findHole');
+          await app.press('scan.markHole');
+          await app.tap([0.5, 0.25]);
+          await app.waitForText('scan.guidance.ready');
+        },
+      },
+    ],
+  },
+  {
     scenario: 'relocalizing',
     steps: [
       {
@@ -71,14 +91,6 @@ export const FAULT_FLOWS: readonly Flow[] = [
         name: 'result-save-failed',
         enter: scanAndCompute,
         refresh: (app) => app.press('common.save').then(() => app.waitForText('result.saveFailed')),
-      },
-      {
-        name: 'result-after-background',
-        async enter(app) {
-          await app.press('common.dismiss');
-          await app.switchAppAndReturn();
-          await app.waitForText('result.detached');
-        },
       },
     ],
   },
