@@ -43,7 +43,12 @@ export function SegmentedControl<Value extends string | number>({
               onChange(option.value);
             }}
             style={[styles.segment, !isSizedToLabels && { minWidth: `${minSharePct}%` }]}>
-            <View style={[styles.face, isSelected && styles.selectedFace]}>
+            <View
+              style={[
+                styles.face,
+                isSizedToLabels && styles.paddedFace,
+                isSelected && styles.selectedFace,
+              ]}>
               <AppText variant="captionStrong" color={isSelected ? 'primary' : 'muted'} isCentered>
                 {option.label}
               </AppText>
@@ -66,10 +71,11 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control - 2,
     borderWidth: 1,
     borderColor: 'transparent',
   },
+  paddedFace: { paddingHorizontal: spacing.sm },
   selectedFace: { borderColor: colors.secondary, backgroundColor: colors.raised },
 });

@@ -45,7 +45,7 @@ export function SessionRow({ record, isDayShown, ...touchableProps }: SessionRow
       aria-label={spokenParts.filter(Boolean).join(', ')}
       style={[cardStyle, styles.row]}
       {...touchableProps}>
-      <PathThumbnail record={record} />
+      {!hasLargeText && <PathThumbnail record={record} />}
       <View style={styles.text}>
         <AppText variant="label">{title}</AppText>
         <View style={styles.details}>

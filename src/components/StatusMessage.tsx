@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { AppText } from '~/atoms/AppText';
 import { GlowPath } from '~/atoms/GlowPath';
 import { Icon, type IconName } from '~/atoms/Icon';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { colors, spacing } from '~/theme';
 
 const INNER_RING_PATH = 'M-56 0a56 56 0 1 0 112 0a56 56 0 1 0 -112 0';
@@ -29,7 +30,7 @@ export function StatusMessage({
   isCompact,
   children,
 }: StatusMessageProps): ReactNode {
-  const size = isCompact ? 104 : 196;
+  const size = useHasLargeText() || isCompact ? 104 : 196;
   return (
     <View style={[styles.message, !isCompact && styles.full]}>
       <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>

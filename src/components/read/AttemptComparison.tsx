@@ -10,6 +10,7 @@ import { ScoreRing } from '../ScoreRing';
 import { AppText } from '~/atoms/AppText';
 import type { SessionRecord } from '~/core/session/types';
 import { useFormat } from '~/hooks/useFormat';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
 interface AttemptComparisonProps {
@@ -20,6 +21,7 @@ interface AttemptComparisonProps {
 export function AttemptComparison({ record }: AttemptComparisonProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const hasLargeText = useHasLargeText();
   const { session, result, attempt } = record;
   if (attempt === null) {
     return null;
@@ -27,7 +29,7 @@ export function AttemptComparison({ record }: AttemptComparisonProps): ReactNode
 
   return (
     <View style={styles.comparison}>
-      <View style={styles.verdict}>
+      <View style={[styles.verdict, !hasLargeText && styles.row]}>
         <ScoreRing score={attempt.scoreTotal} />
         <View accessible style={styles.sentences}>
           <AppText variant="heading">{describeGrade(t, attempt.scoreTotal)}</AppText>
@@ -52,11 +54,10 @@ export function AttemptComparison({ record }: AttemptComparisonProps): ReactNode
 
 const styles = StyleSheet.create({
   comparison: { gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   verdict: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: spacing.lg,
     marginBottom: spacing.xs,
   },
-  sentences: { flex: 1, gap: 2 },
+  sentences: { flexShrink: 1, gap: 2 },
 });
