@@ -5,12 +5,20 @@ import type { BackwardTrace } from './traceBackward';
 import type { ReadFailure } from './types';
 import { createPuttFrame, toLineOffset, type PuttFrame } from '../geometry/ground';
 import { computeMean } from '../statistics';
+import { fitCorridorPlane } from '../terrain/corridor';
 
 const SLOPE_SAMPLE_SPACING_M = 0.1;
 const REST_SAMPLE_COUNT = 12;
 
-/** `traces` start at the ball but failed as forward rolls, the straightest first. */
-export function explainFailure(putt: Putt, traces: readonly BackwardTrace[]): ReadFailure {
+/**
+ * `traces` start at the ball but failed as forward rolls, the straightest first. `nearestTrace` is
+ * the best of those that were tried, whether or not it starts at the ball.
+ */
+export function explainFailure(
+  putt: Putt,
+  traces: readonly BackwardTrace[],
+  nearestTrace: BackwardTrace | null
+): ReadFailure {
   const frame = createPuttFrame(putt.ball, putt.hole);
   for (const { reversedPath } of traces) {
     const unknownPoints = [putt.ball, ...reversedPath].filter(
@@ -23,9 +31,15 @@ export function explainFailure(putt: Putt, traces: readonly BackwardTrace[]): Re
   }
   const slopePct = findSteepestSlopePct(putt, frame);
   const limitPct = getFrictionLimitPct(putt.stimp);
-  return slopePct >= limitPct
-    ? { status: 'slopeExceedsFriction', slopePct, limitPct }
-    : { status: 'noSolution' };
+  if (slopePct >= limitPct) {
+    return { status: 'slopeExceedsFriction', slopePct, limitPct };
+  }
+  // Extrapolated cells can hide every root. The line then lies on the high side.
+  const plane = fitCorridorPlane(putt.grid, putt.ball, putt.hole);
+  if (plane && nearestTrace?.reversedPath.some((point) => !isHeightKnown(putt.grid, point))) {
+    return { status: 'pathOutOfBounds', side: plane.sideSlopePct > 0 ? 'left' : 'right' };
+  }
+  return { status: 'noSolution' };
 }
 
 /** On the straight line, and around the hole where the ball would stop. */

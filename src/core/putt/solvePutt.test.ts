@@ -95,6 +95,15 @@ describe('the edge of the scan', () => {
     });
   });
 
+  test.each([1, 2, 3])(
+    'a narrow scan of a steep slope with wavenumber %d asks for the high side',
+    (wavenumber) => {
+      const getHeight: HeightField = (x, z) =>
+        createPlane(-3, 5)(x, z) + 0.006 * Math.sin((wavenumber * x) / 2 + 2 * z);
+      expect(solve(getHeight, 6, 0.6)).toEqual({ status: 'pathOutOfBounds', side: 'left' });
+    }
+  );
+
   test('a gap between two different slopes gives no line', () => {
     const getHeight = restrict(DOUBLE_BREAK, (x) => Math.abs(x - 3) > 0.7);
     expect(solve(getHeight, 6).status).toBe('pathOutOfBounds');

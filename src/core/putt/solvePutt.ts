@@ -38,6 +38,12 @@ interface HeadingInterval {
   readonly sign: number;
 }
 
+interface Sweep {
+  readonly signChanges: readonly HeadingInterval[];
+  /** The trace that starts nearest the ball. */
+  readonly nearestTrace: BackwardTrace | null;
+}
+
 /**
  * Finds the launch that crosses the hole's centre and stops 0.3 m past it. The overshoot
  * fixes the speed at the hole, so tracing backward leaves one unknown: the entry heading.
@@ -61,7 +67,8 @@ export function* solvePutt(
   }
   // Humps and hollows admit several lines, and the search above may have missed the scanned one.
   const traces = direct ? [direct] : [];
-  for (const interval of yield* findSignChanges(putt)) {
+  const sweep = yield* sweepHeadings(putt);
+  for (const interval of sweep.signChanges) {
     const trace = yield* findTrace(putt, interval);
     if (trace) {
       traces.push(trace);
@@ -77,7 +84,7 @@ export function* solvePutt(
     }
     yield;
   }
-  return explainFailure(putt, traces);
+  return explainFailure(putt, traces, sweep.nearestTrace);
 }
 
 /** A trace that starts at the ball, with an aim that can be stated and a resting point. */
@@ -117,18 +124,23 @@ function verifyTrace({ grid, ball, hole, stimp }: Putt, trace: BackwardTrace): P
     : null;
 }
 
-function* findSignChanges(putt: Putt): Steps<HeadingInterval[]> {
+function* sweepHeadings(putt: Putt): Steps<Sweep> {
   const widthRad = (2 * MAX_ENTRY_HEADING_RAD) / SWEEP_INTERVAL_COUNT;
-  const intervals: HeadingInterval[] = [];
+  const signChanges: HeadingInterval[] = [];
+  let nearestTrace: BackwardTrace | null = null;
   let previousMissM = NaN;
   for (let index = 0; index <= SWEEP_INTERVAL_COUNT; index++) {
     const headingRad = index * widthRad - MAX_ENTRY_HEADING_RAD;
-    const missM = (yield* traceBackward(putt, headingRad))?.missM ?? NaN;
+    const trace = yield* traceBackward(putt, headingRad);
+    const missM = trace?.missM ?? NaN;
+    if (Math.abs(missM) < Math.abs(nearestTrace?.missM ?? Infinity)) {
+      nearestTrace = trace;
+    }
     if (previousMissM * missM <= 0) {
       const sign = Math.sign(missM - previousMissM);
-      intervals.push({ min: headingRad - widthRad, max: headingRad, sign });
+      signChanges.push({ min: headingRad - widthRad, max: headingRad, sign });
     }
     previousMissM = missM;
   }
-  return intervals;
+  return { signChanges, nearestTrace };
 }
