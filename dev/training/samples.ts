@@ -44,7 +44,7 @@ export function extractSamples({ image, labels }: Example): Sample[] {
   });
 }
 
-export function gradeMatch({ kind, ellipse }: Outline, label: Label): number {
+function gradeMatch({ kind, ellipse }: Outline, label: Label): number {
   const offset = Math.hypot(ellipse.x - label.x, ellipse.y - label.y) / label.radiusPx;
   const sizeError = Math.abs(Math.log(ellipse.majorRadius / label.radiusPx));
   const shapeError = Math.abs(ellipse.minorRadius / label.radiusPx - label.aspect);

@@ -2,7 +2,7 @@ import { createCameraResponse, createGreenTurf, createLight } from './conditions
 import { convertToYCbCr } from './convertToYCbCr';
 import { createDistractor, createPerson } from './distractors';
 import { renderStage } from './renderStage';
-import type { PlacedModel } from './stage';
+import type { PlacedModel, View } from './stage';
 import { createBall, createHole } from './targets';
 import type { Green } from '../green';
 import type { Random } from '../random';
@@ -23,8 +23,10 @@ export interface ColorCamera {
 /** Of a 960x720 frame on iOS and a 640x480 frame on Android. */
 export const FOCAL_LENGTH_PX = { ios: 725, android: 500 } as const;
 
-/** The side of the square as a fraction of the focal length: ±13°. */
-const FIELD_OF_VIEW_TAN = 0.46;
+/** The square spans ±6.6°, plus a margin in metres at the ground, up to ±14°. */
+const HALF_FIELD_TAN = 0.116;
+const MARGIN_M = 0.14;
+const MAX_HALF_FIELD_TAN = 0.25;
 const DISTRACTORS_PER_SQUARE_M = 3;
 /** Distractors lie within this distance of the line of the putt, and not on the ball or the cup. */
 const DISTRACTOR_REACH_M = 1.2;
@@ -46,9 +48,7 @@ export function createColorCamera(
     { ...createHole(random, scene.hasFlagstick), position: scene.hole },
     ...(scene.person ? [{ ...createPerson(random), position: scene.person }] : []),
   ];
-  const size = 2 * Math.round((FIELD_OF_VIEW_TAN * focalLengthPx) / 2);
-  const center = (size - 1) / 2;
-  const intrinsics = { fx: focalLengthPx, fy: focalLengthPx, cx: center, cy: center };
+
   return {
     distractorPositions,
     captureImage(truePose) {
@@ -62,11 +62,20 @@ export function createColorCamera(
           position: projectOntoPlane(model.position, scene.green, truePose, groundY),
         })),
       };
-      const view = { pose, width: size, height: size, intrinsics };
+      const view = createCentralView(pose, focalLengthPx);
       const image = renderStage(stage, view, response, random.drawSeed() >>> 8);
-      return { ...convertToYCbCr(image), intrinsics };
+      return { ...convertToYCbCr(image), intrinsics: view.intrinsics };
     },
   };
+}
+
+function createCentralView(pose: Pose, focalLengthPx: number): View {
+  const marginTan = (MARGIN_M * Math.abs(pose[9])) / pose[13];
+  const halfFieldTan = Math.min(HALF_FIELD_TAN + marginTan, MAX_HALF_FIELD_TAN);
+  const size = 2 * Math.round(halfFieldTan * focalLengthPx);
+  const center = (size - 1) / 2;
+  const intrinsics = { fx: focalLengthPx, fy: focalLengthPx, cx: center, cy: center };
+  return { pose, width: size, height: size, intrinsics };
 }
 
 function drawDistractorPositions({ ball, hole }: Scene, random: Random): GroundPoint[] {

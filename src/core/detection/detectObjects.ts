@@ -25,7 +25,9 @@ const MIN_DEPTH_M = 0.4;
 /** A ball of a smaller radius cannot be told from a speck. */
 const MIN_BALL_RADIUS_PX = 2;
 /** Bounds the time per frame. */
-const MAX_SEED_COUNT = 3;
+const MAX_SEED_COUNT = 5;
+/** A faint cup under the crosshair is traced before a bright leaf beside it. */
+const CENTER_PREFERENCE = 8;
 /** A blob stands out most at the pyramid level on which it has this radius in cells. */
 const SEED_RADIUS_CELLS = 1.4;
 
@@ -43,12 +45,13 @@ export function* detectObjects(
   const window = cropCenter(color, radiusPx + MARGIN_HOLE_RADII * RADIUS_M.hole * pixelsPerM);
   const { intrinsics } = window;
   const area = { x: (window.width - 1) / 2, y: (window.height - 1) / 2, radiusPx };
-  const ballCellSize = selectCellSize(RADIUS_M.ball * pixelsPerM);
+  const cellSize = selectCellSize(RADIUS_M.ball * pixelsPerM);
   const candidates = yield* findCandidates(window, {
     area,
     // A foreshortened cup, or its liner alone, is one to two times as large as a ball.
-    cellSizes: { ball: [ballCellSize], hole: [ballCellSize, 2 * ballCellSize] },
+    cellSizes: [cellSize, 2 * cellSize],
     maxSeedCount: MAX_SEED_COUNT,
+    centerPreference: CENTER_PREFERENCE,
     upAngleRad: getUpAngleRad(frame.cameraToWorld),
     isSizePlausible: (kind, ellipse) =>
       locateObject(frame, intrinsics, rangeBias, kind, ellipse) !== null,

@@ -17,12 +17,12 @@ const CENTER_HEIGHT_M: Record<MarkerKind, number> = { ball: RADIUS_M.ball, hole:
 /** An outline may differ from its expected radius by this fraction plus the blur of an edge. */
 const SIZE_TOLERANCE = 0.2;
 const BLUR_PX = 0.8;
-/** An 8% slope tilts the cup by 0.08 rad, and grass hides its near rim. */
-const FORESHORTENING_TOLERANCE = 0.12;
+/** A slope tilts the cup, grass hides its near rim, and a flagstick widens its far rim. */
+const FORESHORTENING_TOLERANCE = 0.17;
 /** A 10% slope spreads the lattice's heights by about this much per metre of range. */
 const MAX_SPREAD_PER_RANGE = 0.025;
-/** The top of a ball plus sensor noise. Anything higher stands on the green, like a shoe. */
-const MAX_ELEVATION_M = 0.062;
+/** What is higher than a ball by more than this sensor error stands on the green, like a leg. */
+const MAX_ELEVATION_ERROR_PER_RANGE = 0.016;
 /** The sensor's random height error per metre of range, after averaging a few frames. */
 const NOISE_SD_PER_RANGE = 0.0015;
 
@@ -64,7 +64,8 @@ export function locateObject(
     Math.abs(width - 1) <= SIZE_TOLERANCE + blur &&
     (kind === 'ball' || Math.abs(height - width * sinElevation) <= FORESHORTENING_TOLERANCE + blur);
   const isOnGround =
-    ground.spreadM <= MAX_SPREAD_PER_RANGE * rangeM && ground.centerElevationM <= MAX_ELEVATION_M;
+    ground.spreadM <= MAX_SPREAD_PER_RANGE * rangeM &&
+    ground.centerElevationM <= 2 * RADIUS_M.ball + MAX_ELEVATION_ERROR_PER_RANGE * rangeM;
   if (!hasExpectedSize || !isOnGround) {
     return null;
   }

@@ -51,7 +51,7 @@ function isSameObject(first: Candidate, second: Candidate): boolean {
     smaller.kind === 'ball' &&
     larger.kind === 'hole' &&
     smaller.ellipse.majorRadius < MAX_BALL_TO_CUP_RATIO * larger.ellipse.majorRadius &&
- smaller.ellipse.majorRadius < MAX_BALL_TO_MINOR_AXIS_RATIO * larger.ellipse.minorRadius;
+    smaller.ellipse.majorRadius < MAX_BALL_TO_MINOR_AXIS_RATIO * larger.ellipse.minorRadius;
   return (
     !isBallAtCup && getRelativeRadius(larger.ellipse, smaller.ellipse.x, smaller.ellipse.y) < 1
   );

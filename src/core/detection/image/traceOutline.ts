@@ -9,6 +9,8 @@ import type { MarkerKind } from '../types';
 export interface Outline extends OutlineFit {
   readonly kind: MarkerKind;
   readonly turf: Color;
+  /** Between the centre and the turf, in luma levels. */
+  readonly contrast: number;
   readonly edges: EdgePoints;
 }
 
@@ -54,7 +56,8 @@ function refineOutline(pyramid: Pyramid, guess: Ellipse, kind: MarkerKind): Outl
   };
   const contrasts = computeTurfContrasts(colors, turf, rules.darkWeight);
   const noise = Math.max(0, getMedianAtRayEnds(contrasts, 1, 0));
-  const margin = rules.thresholdFraction * (getCoreMean(contrasts) - noise);
+  const contrast = getCoreMean(contrasts);
+  const margin = rules.thresholdFraction * (contrast - noise);
   if (margin <= 0) {
     return null;
   }
@@ -68,7 +71,7 @@ function refineOutline(pyramid: Pyramid, guess: Ellipse, kind: MarkerKind): Outl
   const fit = fitOutline(edges, rules.shape);
   const maxRadius = 1.2 * SAMPLE_COUNT * SAMPLE_SPACING * guess.majorRadius;
   return fit && fit.ellipse.minorRadius >= MIN_RADIUS_PX && fit.ellipse.majorRadius <= maxRadius
-    ? { ...fit, kind, turf, edges }
+    ? { ...fit, kind, turf, contrast, edges }
     : null;
 }
 
