@@ -64,7 +64,7 @@ export function AppText({
         styles.text,
         typography[font],
         { fontSize, lineHeight: Math.round(fontSize * lineHeightRatio), color: colors[color] },
-        hasGlow && { textShadowColor: applyOpacity(colors[color], 0.55), textShadowRadius: 12 },
+        hasGlow && [styles.glow, { textShadowColor: applyOpacity(colors[color], 0.55) }],
         isCentered && styles.centered,
         style,
       ]}
@@ -75,5 +75,7 @@ export function AppText({
 
 const styles = StyleSheet.create({
   text: { includeFontPadding: false },
+  // iOS draws no text shadow without an offset.
+  glow: { textShadowOffset: { width: 0, height: 0 }, textShadowRadius: 12 },
   centered: { textAlign: 'center' },
 });
