@@ -2,24 +2,25 @@ import { assessCorridor } from './assessCorridor';
 import { getScanBiasPrior, type BiasMeasurement, type SensorCalibration } from './calibration';
 import { createEmptyState, fitSurface, type SurfaceFit, type SurfaceState } from './fit/fitSurface';
 import { computeGradientVariance } from './fit/uncertainty';
+import { focusOnLine, getKeyframeBudget } from './focusOnLine';
 import type { Keyframe } from './frames/keyframe';
 import { hasOpposedViews, measureBiases } from './measureBiases';
-import { renderGrid, updateGrid } from './renderGrid';
+import { renderFit, renderFocusedFit, type RenderedFit } from './renderFit';
 import { ScanHistory } from './ScanHistory';
 import { SETTLED_TIME_S } from './sensorModel';
-import type { SurfaceEstimate, TerrainGrid } from './types';
+import type { GroundLine, SurfaceEstimate, TerrainGrid } from './types';
 import type { SensorFrame } from '../sensor/types';
 import type { Steps } from '../steps';
 
 /** A preview refits about the last six seconds, so that its cost does not grow with the scan. */
 const PREVIEW_KEYFRAME_COUNT = 10;
-/** The grid follows the pose's vertical drift in steps of this size, each a full render. */
-const MAX_LEVEL_LAG_M = 0.02;
+/** The biases are measured on about the last 45 s, which hold a round trip of 10 m. */
+const CALIBRATION_KEYFRAME_COUNT = 75;
 
-interface Snapshot {
-  readonly fit: SurfaceFit;
-  readonly estimate: SurfaceEstimate;
-  readonly levelM: number;
+/** The newest fit of the whole scan, from which the next one starts. */
+interface Snapshot extends RenderedFit {
+  readonly keyframes: readonly Keyframe[];
+  /** False when the fit held some keyframes fixed, so that it understates the variance. */
   readonly isFullFit: boolean;
   readonly revision: number;
   readonly restartCount: number;
@@ -39,6 +40,9 @@ export class SurfaceEstimator {
   addFrame(frame: SensorFrame): void {
     this.history ??= new ScanHistory(frame);
     this.history.addFrame(frame);
+    if (this.latest?.restartCount !== this.history.restartCount) {
+      this.latest = null;
+    }
   }
 
   /** Refits only the ground that the newest frames saw. Null before any ground was seen. */
@@ -46,21 +50,41 @@ export class SurfaceEstimator {
     return this.updateEstimate(PREVIEW_KEYFRAME_COUNT);
   }
 
-  /** Fits all keyframes together. Null before any ground was seen. */
-  estimateSurface(): Steps<SurfaceEstimate | null> {
-    return this.updateEstimate(Infinity);
+  /**
+   * Fits all keyframes together or, when there are more than `line` needs, those that saw it best.
+   * Null before any ground was seen.
+   */
+  *estimateSurface(line?: GroundLine): Steps<SurfaceEstimate | null> {
+    const { history, latest } = this;
+    const keyframes = history?.getKeyframes() ?? [];
+    if (!history || !latest || !line || keyframes.length <= getKeyframeBudget(line)) {
+      return yield* this.updateEstimate(Infinity);
+    }
+    const focused = yield* focusOnLine(
+      { keyframes, state: latest.fit },
+      history.origin,
+      history.bounds,
+      line
+    );
+    if (!focused) {
+      return yield* this.previewSurface();
+    }
+    const fit = {
+      ...(yield* this.fitKeyframes(focused.keyframes, 0, focused.state)),
+      newestKeyframe: keyframes[keyframes.length - 1],
+    };
+    const grid = yield* renderFocusedFit(history, fit, latest);
+    return createEstimate(history, grid, fit, () => returnFit(fit));
   }
 
   /** Null unless the scan is consistent and saw the same ground from opposite headings. */
   *measureBiases(): Steps<BiasMeasurement | null> {
-    const keyframes = this.history?.getKeyframes() ?? [];
+    const keyframes = this.history?.getKeyframes().slice(-CALIBRATION_KEYFRAME_COUNT) ?? [];
     if (!this.latest || !(yield* hasOpposedViews(keyframes))) {
       return null;
     }
-    const { fit, isFullFit, revision } = this.latest;
-    const isCurrent = isFullFit && revision === this.history?.revision;
     return yield* measureBiases(
-      isCurrent ? fit : yield* this.fitKeyframes(keyframes, 0, fit),
+      yield* this.fitKeyframes(keyframes, 0, this.latest.fit),
       this.biasPrior
     );
   }
@@ -78,56 +102,53 @@ export class SurfaceEstimator {
     if (!history || history.revision === 0) {
       return null;
     }
-    const { origin, revision, restartCount } = history;
-    const previous = this.latest?.restartCount === restartCount ? this.latest : null;
-    const status = {
-      cameraPosition: history.cameraPosition,
-      isSettled: history.elapsedS >= SETTLED_TIME_S,
-      isAreaLimitReached: history.isAreaLimitReached,
-    };
-    if (previous?.revision === revision && (previous.isFullFit || maxFreeCount < Infinity)) {
-      return { ...previous.estimate, ...status };
+    let snapshot = this.latest;
+    if (
+      snapshot?.revision !== history.revision ||
+      (maxFreeCount === Infinity && !snapshot.isFullFit)
+    ) {
+      snapshot = yield* this.createSnapshot(history, maxFreeCount);
+      this.latest = snapshot;
     }
+    const { grid, fit, isFullFit, keyframes } = snapshot;
+    return createEstimate(history, grid, fit, () =>
+      isFullFit ? returnFit(fit) : this.fitKeyframes(keyframes, 0, fit)
+    );
+  }
 
+  private *createSnapshot(history: ScanHistory, maxFreeCount: number): Steps<Snapshot> {
+    const { revision, restartCount } = history;
     const keyframes = history.getKeyframes();
-    const state = previous?.fit ?? createEmptyState();
+    const state = this.latest?.fit ?? createEmptyState();
     const firstNewIndex = keyframes.findIndex((keyframe) => !state.keyframeFits.has(keyframe));
     const firstFreeIndex = Math.max(0, Math.min(firstNewIndex, keyframes.length - maxFreeCount));
     const isFullFit = firstFreeIndex === 0;
     const fit = yield* this.fitKeyframes(keyframes, firstFreeIndex, state);
-    const { grid, levelM } = yield* renderFit(history, fit, isFullFit ? null : previous);
-
-    const getFullFit = (): Steps<SurfaceFit> => this.fitKeyframes(keyframes, 0, fit);
-    const estimate: SurfaceEstimate = {
-      grid,
-      ...status,
-      *computeGradientVariance(weights) {
-        return yield* computeGradientVariance(
-          isFullFit ? fit : yield* getFullFit(),
-          origin,
-          weights
-        );
-      },
-      assessCorridor: (ball, hole) => assessCorridor(fit.keyframeFits, origin, ball, hole),
-    };
-    this.latest = { fit, estimate, levelM, isFullFit, revision, restartCount };
-    return estimate;
+    const rendered = yield* renderFit(history, fit, isFullFit ? null : this.latest);
+    return { ...rendered, keyframes, isFullFit, revision, restartCount };
   }
 }
 
-/** Renders at the level of the newest frames, so that overlays stay on the grass as the pose drifts. */
-function* renderFit(
-  { origin, bounds, measuredCells }: ScanHistory,
-  { nodeHeights, newestLevelM, system }: SurfaceFit,
-  previous: Snapshot | null
-): Steps<{ grid: TerrainGrid; levelM: number }> {
-  const source = { origin, spans: bounds, nodeHeights, measured: measuredCells.copyFlags(bounds) };
-  if (previous && Math.abs(newestLevelM - previous.levelM) < MAX_LEVEL_LAG_M) {
-    const { levelM, estimate } = previous;
-    return {
-      grid: yield* updateGrid(estimate.grid, { ...source, levelM }, system.surface.bounds),
-      levelM,
-    };
-  }
-  return { grid: yield* renderGrid({ ...source, levelM: newestLevelM }), levelM: newestLevelM };
+function* returnFit(fit: SurfaceFit): Steps<SurfaceFit> {
+  return fit;
+}
+
+/** `getFullFit` gives a fit that holds no keyframe fixed, as the variance requires. */
+function createEstimate(
+  history: ScanHistory,
+  grid: TerrainGrid,
+  fit: SurfaceFit,
+  getFullFit: () => Steps<SurfaceFit>
+): SurfaceEstimate {
+  const { origin, cameraPosition, elapsedS, isAreaLimitReached } = history;
+  return {
+    grid,
+    cameraPosition,
+    isSettled: elapsedS >= SETTLED_TIME_S,
+    isAreaLimitReached,
+    *computeGradientVariance(weights) {
+      return yield* computeGradientVariance(yield* getFullFit(), origin, weights);
+    },
+    assessCorridor: (ball, hole) => assessCorridor(fit, origin, ball, hole),
+  };
 }

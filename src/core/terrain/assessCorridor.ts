@@ -1,5 +1,5 @@
-import { isDoubtful, type KeyframeFit } from './fit/keyframeFit';
-import type { Keyframe } from './frames/keyframe';
+import type { SurfaceFit } from './fit/fitSurface';
+import { isDoubtful } from './fit/keyframeFit';
 import {
   areBoundsNear,
   EMPTY_BOUNDS,
@@ -20,12 +20,14 @@ const MIN_SEEN_WEIGHT = 10_000;
 const MAX_DOUBTFUL_WEIGHT_SHARE = 0.35;
 /** The corridor is inconsistent when more than this share of its spans is in doubt. */
 const MAX_DOUBTFUL_SPAN_SHARE = 0.25;
+/** The doubt about gravity that a recent jump in tilt leaves must fade to this before a read. */
+const MAX_GRAVITY_SD = 0.008;
 
 interface SpanViews {
   totalWeight: number;
   forwardWeight: number;
   reverseWeight: number;
-  /** From settled frames since the last horizontal pose jump. */
+  /** From settled frames of the current epoch. */
   currentWeight: number;
   doubtfulWeight: number;
 }
@@ -51,8 +53,10 @@ function isSpanDoubtful({ totalWeight, currentWeight, doubtfulWeight }: SpanView
   return isStale || doubtfulWeight > MAX_DOUBTFUL_WEIGHT_SHARE * currentWeight;
 }
 
+type KeyframeFits = Pick<SurfaceFit, 'keyframeFits' | 'newestKeyframe'>;
+
 export function assessCorridor(
-  keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>,
+  { keyframeFits, newestKeyframe }: KeyframeFits,
   origin: GroundPoint,
   ball: GroundPoint,
   hole: GroundPoint
@@ -60,7 +64,6 @@ export function assessCorridor(
   const line = createPuttFrame(ball, hole);
   const viewsBySpan = createCorridorViews(origin, line);
   const corridor = extendBounds(EMPTY_BOUNDS, viewsBySpan.keys());
-  const currentEpoch = Math.max(...Array.from(keyframeFits.keys(), ({ epoch }) => epoch));
   keyframeFits.forEach((fit, { bounds, heading, epoch, isUnsettled, patches }) => {
     if (!areBoundsNear(bounds, corridor, 0)) {
       return;
@@ -70,7 +73,7 @@ export function assessCorridor(
       const { span, weight } = patches[index];
       const views = viewsBySpan.get(span);
       if (views) {
-        const currentWeight = epoch === currentEpoch && !isUnsettled ? weight : 0;
+        const currentWeight = epoch === newestKeyframe.epoch && !isUnsettled ? weight : 0;
         views.totalWeight += weight;
         views.currentWeight += currentWeight;
         views.forwardWeight += facing > MIN_FACING_COSINE ? currentWeight : 0;
@@ -83,7 +86,9 @@ export function assessCorridor(
   const getShare = (predicate: (views: SpanViews) => boolean): number =>
     spans.filter(predicate).length / spans.length;
   return {
-    isConsistent: getShare(isSpanDoubtful) <= MAX_DOUBTFUL_SPAN_SHARE,
+    isConsistent:
+      newestKeyframe.gravityVariance <= MAX_GRAVITY_SD ** 2 &&
+      getShare(isSpanDoubtful) <= MAX_DOUBTFUL_SPAN_SHARE,
     forwardViewShare: getShare((views) => views.forwardWeight >= MIN_SEEN_WEIGHT),
     reverseViewShare: getShare((views) => views.reverseWeight >= MIN_SEEN_WEIGHT),
   };

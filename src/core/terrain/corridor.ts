@@ -1,13 +1,12 @@
 import { createPuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import { getCellIndex } from './grid';
+import { PlaneFit } from './PlaneFit';
 import type { TerrainGrid } from './types';
 
 export const CORRIDOR_WIDTH_M = 0.5;
 export const MIN_COVERAGE_PCT = 70;
 
-/** Below this ratio of determinant to squared trace, the cells lie on a line and fix no plane. */
-const MIN_CONDITION_RATIO = 1e-9;
 /** A corridor this many times longer than the grid has under 1% coverage. */
 const MAX_LENGTH_IN_GRIDS = 100;
 
@@ -94,32 +93,13 @@ export function fitCorridorPlane(
   ball: GroundPoint,
   hole: GroundPoint
 ): CorridorPlane | null {
-  const sums = { count: 0, a: 0, r: 0, h: 0, aa: 0, ar: 0, rr: 0, ah: 0, rh: 0 };
+  const plane = new PlaneFit();
   visitCorridorCells(grid, ball, hole, (cell, alongM, rightM) => {
     const height = grid.heights[cell];
     if (!Number.isNaN(height)) {
-      sums.count += 1;
-      sums.a += alongM;
-      sums.r += rightM;
-      sums.h += height;
-      sums.aa += alongM * alongM;
-      sums.ar += alongM * rightM;
-      sums.rr += rightM * rightM;
-      sums.ah += alongM * height;
-      sums.rh += rightM * height;
+      plane.addPoint(alongM, -rightM, height, 1);
     }
   });
-  const alongAlong = sums.aa - (sums.a * sums.a) / sums.count;
-  const alongRight = sums.ar - (sums.a * sums.r) / sums.count;
-  const rightRight = sums.rr - (sums.r * sums.r) / sums.count;
-  const alongHeight = sums.ah - (sums.a * sums.h) / sums.count;
-  const rightHeight = sums.rh - (sums.r * sums.h) / sums.count;
-  const determinant = alongAlong * rightRight - alongRight * alongRight;
-  if (!(determinant > MIN_CONDITION_RATIO * (alongAlong + rightRight) ** 2)) {
-    return null;
-  }
-  return {
-    frontBackSlopePct: (100 * (alongHeight * rightRight - rightHeight * alongRight)) / determinant,
-    sideSlopePct: (100 * (alongHeight * alongRight - rightHeight * alongAlong)) / determinant,
-  };
+  const slopes = plane.getSlopes();
+  return slopes && { frontBackSlopePct: 100 * slopes.a, sideSlopePct: 100 * slopes.b };
 }

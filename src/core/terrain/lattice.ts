@@ -49,6 +49,10 @@ export function getSpanIndex(origin: GroundPoint, point: GroundPoint): number {
   return isInside ? row * LATTICE_SIZE + column : -1;
 }
 
+export function getSpanCenter(origin: GroundPoint, column: number, row: number): GroundPoint {
+  return { x: origin.x + (column + 0.5) * SPAN_SIZE_M, z: origin.z + (row + 0.5) * SPAN_SIZE_M };
+}
+
 export function extendBounds(bounds: LatticeBounds, indices: Iterable<number>): LatticeBounds {
   let { minColumn, maxColumn, minRow, maxRow } = bounds;
   for (const index of indices) {

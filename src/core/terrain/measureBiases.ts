@@ -37,11 +37,14 @@ export function* hasOpposedViews(keyframes: readonly Keyframe[]): Steps<boolean>
   return opposedSpans.size >= MIN_OPPOSED_SPAN_COUNT;
 }
 
-/** Null when the scan is inconsistent. `fit` must have every keyframe free. */
+/** Null when the scan is inconsistent, or had a jump that the fit cannot absorb. `fit` must have every keyframe free. */
 export function* measureBiases(
   fit: SurfaceFit,
   prior: SensorCalibration
 ): Steps<BiasMeasurement | null> {
+  if (fit.newestKeyframe.epoch > 0) {
+    return null;
+  }
   const fits = Array.from(fit.keyframeFits.values());
   if (fits.filter(isDoubtful).length > MAX_DOUBTFUL_KEYFRAME_SHARE * fits.length) {
     return null;

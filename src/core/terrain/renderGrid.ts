@@ -12,8 +12,8 @@ import type { GroundPoint } from '../geometry/types';
 import type { Steps } from '../steps';
 
 /** Batch sizes that take about 5 ms on Hermes. */
-const SPANS_PER_STEP = 100;
-const ROWS_PER_STEP = 200;
+const SPANS_PER_STEP = 60;
+const ROWS_PER_STEP = 100;
 
 const CELL_CENTERS = Array.from(
   { length: CELLS_PER_SPAN },

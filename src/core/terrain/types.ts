@@ -27,6 +27,12 @@ export interface GradientWeight extends GroundPoint {
   readonly weightZ: number;
 }
 
+/** The straight line of a putt. */
+export interface GroundLine {
+  readonly ball: GroundPoint;
+  readonly hole: GroundPoint;
+}
+
 /** How well the scan supports the corridor from a ball to a hole. */
 export interface CorridorQuality {
   /** False when the frames that saw the corridor disagree, as after a pose jump. */

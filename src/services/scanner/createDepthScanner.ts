@@ -18,7 +18,7 @@ import {
 } from '~/core/terrain/calibration';
 import { raycastGrid } from '~/core/terrain/raycast';
 import { SurfaceEstimator } from '~/core/terrain/SurfaceEstimator';
-import type { SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
+import type { GroundLine, SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
 
 /** Thins a faster source to about 5 Hz, and leaves room for the jitter of a 5 Hz source. */
 const MIN_FRAME_INTERVAL_S = 0.16;
@@ -60,6 +60,8 @@ export function createDepthScanner(
   /** Starts and stops take effect in the order of their calls. */
   const lifecycleLock = new Mutex();
   let activeScan: Scan | null = null;
+  /** Settles when the last scan's calibration is stored. */
+  let calibrationUpdate = Promise.resolve();
   let isDetectionEnabled = true;
 
   function runEstimator<Result>(scan: Scan, steps: Steps<Result>): Promise<Result> {
@@ -117,14 +119,19 @@ export function createDepthScanner(
     }
     activeScan = null;
     scan.unsubscribe();
+    calibrationUpdate = learnCalibration(scan).catch((error) =>
+      console.error('Calibration failed.', error)
+    );
     await frameSource.stop();
-    await learnCalibration(scan).catch((error) => console.error('Calibration failed.', error));
   }
 
   async function beginScan(): Promise<void> {
     await endScan();
+    // The camera opens first, so that it does not wait for the previous scan's calibration.
+    await frameSource.start();
+    await calibrationUpdate;
     const calibration = (await calibrationStore.load()) ?? DEFAULT_CALIBRATION;
-    const scan: Scan = {
+    activeScan = {
       calibration,
       estimator: new SurfaceEstimator(calibration),
       estimatorLock: new Mutex(),
@@ -133,14 +140,6 @@ export function createDepthScanner(
       meshTimestampS: -Infinity,
       grid: null,
     };
-    activeScan = scan;
-    try {
-      await frameSource.start();
-    } catch (error) {
-      activeScan = null;
-      scan.unsubscribe();
-      throw error;
-    }
   }
 
   return {
@@ -151,7 +150,10 @@ export function createDepthScanner(
       isDetectionEnabled = true;
       return lifecycleLock.runExclusive(beginScan);
     },
-    stop: () => lifecycleLock.runExclusive(endScan),
+    async stop() {
+      await lifecycleLock.runExclusive(endScan);
+      await calibrationUpdate;
+    },
     onMesh(listener) {
       events.on('mesh', listener);
       return () => events.off('mesh', listener);
@@ -168,9 +170,9 @@ export function createDepthScanner(
       const ray = await frameSource.getRay(x, y);
       return ray && activeScan?.grid ? raycastGrid(activeScan.grid, ray) : null;
     },
-    async estimateSurface() {
+    async estimateSurface(line?: GroundLine) {
       const scan = activeScan;
-      return scan ? runEstimator(scan, scan.estimator.estimateSurface()) : null;
+      return scan ? runEstimator(scan, scan.estimator.estimateSurface(line)) : null;
     },
   };
 }

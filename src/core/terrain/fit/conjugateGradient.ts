@@ -18,17 +18,23 @@ export function addScaled(target: Float64Array, scale: number, source: Float64Ar
   }
 }
 
-/** Solves A x = `rightHandSide` for a positive definite A, to a residual norm of `tolerance`. */
+/**
+ * Solves A x = b for a positive definite A. `getTolerance` receives the current xᵀb, which rises
+ * toward bᵀA⁻¹b, and returns the squared norm of the residual at which to stop.
+ */
 export function* solveConjugateGradient(
   multiply: (vector: Float64Array) => Steps<Float64Array>,
   rightHandSide: Float64Array,
-  tolerance: number
+  getTolerance: (quadraticForm: number) => number
 ): Steps<Float64Array> {
   const solution = new Float64Array(rightHandSide.length);
   const residual = rightHandSide.slice();
   let direction = residual.slice();
   let residualSquared = computeDotProduct(residual, residual);
-  for (let count = 0; count < MAX_ITERATION_COUNT && residualSquared > tolerance ** 2; count++) {
+  for (let count = 0; count < MAX_ITERATION_COUNT; count++) {
+    if (residualSquared <= getTolerance(computeDotProduct(solution, rightHandSide))) {
+      break;
+    }
     const product = yield* multiply(direction);
     const stepLength = residualSquared / computeDotProduct(direction, product);
     addScaled(solution, stepLength, direction);

@@ -5,7 +5,7 @@ import { estimateNoiseScales, type NoiseScales } from './noiseScales';
 import { addKeyframe, addPatch, type KeyframeBlock } from './observations';
 import { getPatchWeights } from './residuals';
 import { factorCholesky } from './skyline';
-import { addSmoothnessPrior, measureRoughness } from './smoothness';
+import { addSmoothnessPrior, INITIAL_ROUGHNESS_M2, updateRoughness } from './smoothness';
 import { collectNodes, SurfaceSystem } from './SurfaceSystem';
 import type { SensorCalibration } from '../calibration';
 import type { Keyframe } from '../frames/keyframe';
@@ -13,14 +13,13 @@ import { mergePatch, type PatchesBySpan } from '../frames/patch';
 import { NODE_COUNT } from '../lattice';
 
 import { forEachInSteps } from '../forEachInSteps';
-import { computeMean } from '~/core/statistics';
 import type { Steps } from '~/core/steps';
 
-/** Frames from before a horizontal pose jump only fill ground that no later frame saw. */
+/** Frames of an earlier epoch only fill ground that no later frame saw. */
 const EARLIER_EPOCH_WEIGHT = 0.01;
 /** Batch sizes that take about 5 ms on Hermes. */
-const KEYFRAMES_PER_STEP = 8;
-const NODES_PER_STEP = 300;
+const KEYFRAMES_PER_STEP = 5;
+const NODES_PER_STEP = 200;
 
 /** What one fit hands to the next. Nothing in it changes afterwards. */
 export interface SurfaceState {
@@ -36,8 +35,7 @@ export interface SurfaceFit extends SurfaceState {
   readonly sources: Float64Array;
   /** The depth noise scale that the weights of this fit already include. */
   readonly appliedDepthScale: number;
-  /** The height of the surface as the newest frames see it, minus its fitted height. */
-  readonly newestLevelM: number;
+  readonly newestKeyframe: Keyframe;
 }
 
 export interface FitRequest {
@@ -54,7 +52,7 @@ export interface FitRequest {
 export function createEmptyState(): SurfaceState {
   return {
     nodeHeights: new Float64Array(NODE_COUNT).fill(NaN),
-    roughness: new Float32Array(NODE_COUNT),
+    roughness: new Float32Array(NODE_COUNT).fill(INITIAL_ROUGHNESS_M2),
     keyframeFits: new Map(),
     noiseScales: { depth: 1, pose: 1 },
   };
@@ -97,7 +95,7 @@ function* addFixedKeyframes(
 ): Steps<void> {
   const { keyframes, firstFreeIndex, previous } = request;
   const merged: PatchesBySpan = new Map();
-  yield* forEachInSteps(keyframes.slice(0, firstFreeIndex), 8 * KEYFRAMES_PER_STEP, (keyframe) => {
+  yield* forEachInSteps(keyframes.slice(0, firstFreeIndex), 5 * KEYFRAMES_PER_STEP, (keyframe) => {
     const fit = previous.keyframeFits.get(keyframe);
     if (fit && surface.isNear(keyframe.bounds)) {
       const weights = getWeights(request, keyframe);
@@ -153,11 +151,6 @@ function copyFixedFits({
   return keyframeFits;
 }
 
-function measureNewestLevelM(keyframeFits: ReadonlyMap<Keyframe, KeyframeFit>): number {
-  const [{ patches }, { terms }] = Array.from(keyframeFits)[keyframeFits.size - 1];
-  return computeMean(patches.map((patch) => patch.heightM - getCorrectedHeightM(patch, terms)));
-}
-
 /** Fits the surface and the free keyframes' errors together, by weighted least squares. */
 export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
   const free = request.keyframes.slice(request.firstFreeIndex);
@@ -174,7 +167,7 @@ export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
   });
   const roughness = request.previous.roughness.slice();
   yield* forEachInSteps(surface.nodes, 4 * NODES_PER_STEP, (node) => {
-    roughness[node] = measureRoughness(nodeHeights, node);
+    updateRoughness(roughness, nodeHeights, node);
   });
   const keyframeFits = copyFixedFits(request);
   yield* assessKeyframes(
@@ -190,6 +183,6 @@ export function* fitSurface(request: FitRequest): Steps<SurfaceFit> {
     system,
     sources,
     appliedDepthScale: request.previous.noiseScales.depth,
-    newestLevelM: measureNewestLevelM(keyframeFits),
+    newestKeyframe: free[free.length - 1],
   };
 }

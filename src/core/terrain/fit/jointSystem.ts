@@ -6,11 +6,12 @@ import type { SurfaceSystem } from './SurfaceSystem';
 
 import type { Steps } from '~/core/steps';
 
-/** In standard deviations: the residual norm bounds the solution's error in every direction. */
-const SOLUTION_TOLERANCE = 0.3;
-/** The relative error of a variance is about the square of this. */
+// The precision of the sources is at least 1, so a squared residual bounds the errors below.
+/** The squared error of the solution, in variances. */
+const SOLUTION_TOLERANCE = 0.06;
+/** The relative error of a variance. The actual error is several times smaller. */
 const VARIANCE_TOLERANCE = 0.1;
-const BLOCKS_PER_STEP = 200;
+const BLOCKS_PER_STEP = 150;
 
 /**
  * The normal equations in the surface's nodes and the error model's sources. The nodes are
@@ -120,12 +121,12 @@ function* multiplyByPrecision(system: JointSystem, sources: Float64Array): Steps
 function solveSources(
   system: JointSystem,
   rightHandSide: Float64Array,
-  tolerance: number
+  getTolerance: (quadraticForm: number) => number
 ): Steps<Float64Array> {
   return solveConjugateGradient(
     (sources) => multiplyByPrecision(system, sources),
     rightHandSide,
-    tolerance
+    getTolerance
   );
 }
 
@@ -137,7 +138,7 @@ export function* solveJointSystem(
   const unexplained = Float64Array.from(blocks.flatMap((block) => block.termRightHandSide));
   addScaled(unexplained, -1, yield* coupleNodesToTerms(system, nodeChangesM));
   const rightHandSide = mapTermsToSources(errorModel, unexplained);
-  const sources = yield* solveSources(system, rightHandSide, SOLUTION_TOLERANCE);
+  const sources = yield* solveSources(system, rightHandSide, () => SOLUTION_TOLERANCE);
   const terms = mapSourcesToTerms(errorModel, sources);
   addScaled(nodeChangesM, -1, yield* projectTermsOnSurface(system, terms));
   return { nodeChangesM, sources };
@@ -149,8 +150,8 @@ export function* computeSourceVariance(
   weights: Float64Array,
   relativeTolerance = VARIANCE_TOLERANCE
 ): Steps<number> {
-  const tolerance = relativeTolerance * Math.sqrt(computeDotProduct(weights, weights));
-  return computeDotProduct(weights, yield* solveSources(system, weights, tolerance));
+  const response = yield* solveSources(system, weights, (variance) => relativeTolerance * variance);
+  return computeDotProduct(weights, response);
 }
 
 /** The posterior variance of `Σ weights[i] * node[i]`, by cause. */

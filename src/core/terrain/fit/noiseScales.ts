@@ -5,7 +5,7 @@ import { computeMean } from '~/core/statistics';
 /** The mean squares of the scores in simulated scans of a sensor that follows sensorModel.ts. */
 const NOMINAL_SQUARE_RESIDUAL_SCORE = 0.125;
 const NOMINAL_SQUARE_TILT_SCORE = 0.6;
-const NOMINAL_SQUARE_MEAN_TILT_SCORE = 0.25;
+const NOMINAL_SQUARE_MEAN_TILT_SCORE = 0.2;
 /** The nominal sensor counts as this many keyframes, which steadies the scales of a short scan. */
 const NOMINAL_KEYFRAME_COUNT = 4;
 

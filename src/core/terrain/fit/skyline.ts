@@ -1,7 +1,7 @@
 import type { Steps } from '~/core/steps';
 
 /** Multiply-adds between two yields: about 6 ms on Hermes. */
-const OPERATIONS_PER_STEP = 200_000;
+const OPERATIONS_PER_STEP = 150_000;
 
 /**
  * The lower triangle of a symmetric matrix. Each row is stored from its first non-zero column to

@@ -3,8 +3,19 @@ import { LATTICE_SIZE } from '../lattice';
 
 /** The prior on third differences of the nodes where the green is smooth. */
 const BASE_THIRD_DIFFERENCE_SD_M = 0.0018;
-/** How strongly the third differences of the previous fit widen the prior, as on a tier. */
-const ROUGHNESS_GAIN = 12;
+/**
+ * The previous fit's third differences widen the prior, as on a tier. That fit shrank the small
+ * ones most, so the gain on their square falls from the first value to the second as they grow.
+ */
+const SMOOTH_ROUGHNESS_GAIN = 12;
+const ROUGH_ROUGHNESS_GAIN = 3;
+const GAIN_TRANSITION_M = 0.002;
+/**
+ * New ground counts as rough, and each fit keeps at least a share of the previous roughness. A prior
+ * that tightens before the ground was seen from close by is slow to admit a tier.
+ */
+export const INITIAL_ROUGHNESS_M2 = 0.008 ** 2;
+const ROUGHNESS_RETENTION = 0.4;
 /** A weak prior on curvature, which keeps the surface from curling where the data ends. */
 const SECOND_DIFFERENCE_SD_RATIO = 10;
 /** Keeps the matrix positive definite when the data fixes no plane. Too weak to bias a slope. */
@@ -54,23 +65,39 @@ function applyStencil(
   return sum;
 }
 
-/** The mean square third difference at `node`, in m². */
-export function measureRoughness(nodeHeights: Float64Array, node: number): number {
+/** Sets `roughness[node]` to the mean square third difference at `node`, in m². */
+export function updateRoughness(
+  roughness: Float32Array,
+  nodeHeights: Float64Array,
+  node: number
+): void {
   let sum = 0;
   for (let index = 0; index < THIRD_DIFFERENCES.length; index++) {
     const stencil = THIRD_DIFFERENCES[index];
     const difference = applyStencil(stencil, nodeHeights, node) || 0;
     sum += stencil.multiplicity * difference * difference;
   }
-  return sum / THIRD_DIFFERENCES.length;
+  roughness[node] = Math.max(sum / THIRD_DIFFERENCES.length, ROUGHNESS_RETENTION * roughness[node]);
 }
 
-function getThirdDifferenceVarianceM2(roughness: Float32Array, node: number): number {
+function getThirdDifferenceVarianceM2(
+  nodeHeights: Float64Array,
+  roughness: Float32Array,
+  node: number
+): number {
   let sum = 0;
+  let count = 0;
   for (let index = 0; index < NEIGHBOR_OFFSETS.length; index++) {
-    sum += roughness[node + NEIGHBOR_OFFSETS[index]];
+    const neighbor = node + NEIGHBOR_OFFSETS[index];
+    if (nodeHeights[neighbor] < Infinity) {
+      sum += roughness[neighbor];
+      count += 1;
+    }
   }
-  return BASE_THIRD_DIFFERENCE_SD_M ** 2 + (ROUGHNESS_GAIN * sum) / NEIGHBOR_OFFSETS.length;
+  const meanM2 = sum / count;
+  const roughShare = meanM2 / (meanM2 + GAIN_TRANSITION_M * GAIN_TRANSITION_M);
+  const gain = SMOOTH_ROUGHNESS_GAIN + roughShare * (ROUGH_ROUGHNESS_GAIN - SMOOTH_ROUGHNESS_GAIN);
+  return BASE_THIRD_DIFFERENCE_SD_M * BASE_THIRD_DIFFERENCE_SD_M + gain * meanM2;
 }
 
 function addStencils(
@@ -97,7 +124,7 @@ export function addSmoothnessPrior(
   roughness: Float32Array,
   node: number
 ): void {
-  const varianceM2 = getThirdDifferenceVarianceM2(roughness, node);
+  const varianceM2 = getThirdDifferenceVarianceM2(nodeHeights, roughness, node);
   addStencils(system, THIRD_DIFFERENCES, nodeHeights, node, varianceM2);
   addStencils(
     system,

@@ -3,15 +3,14 @@ import type { SurfaceFit } from './fitSurface';
 import { computeNodeVariance, computeSourceVariance } from './jointSystem';
 import type { BiasEstimate, SensorCalibration } from '../calibration';
 import { getSpanIndex, SPAN_NODE_OFFSETS, SPAN_SIZE_M } from '../lattice';
-import { GRAVITY_TILT_SD } from '../sensorModel';
 import { getBasis, getBasisDerivative } from '../spline';
 import type { GradientWeight } from '../types';
 
 import type { GroundPoint } from '~/core/geometry/types';
 import type { Steps } from '~/core/steps';
 
-/** A bias is known far better after a scan than before, so its variance needs more digits. */
-const BIAS_VARIANCE_TOLERANCE = 0.01;
+/** The calibration takes a difference of two inverse variances, which needs more digits. */
+const BIAS_VARIANCE_TOLERANCE = 0.002;
 
 /** The same weighted sum of gradients, as weights on the fit's unknowns. */
 function toNodeWeights(
@@ -49,7 +48,7 @@ export function* computeGradientVariance(
   const { depth, pose } = fit.noiseScales;
   const totalWeightX = weights.reduce((sum, point) => sum + point.weightX, 0);
   const totalWeightZ = weights.reduce((sum, point) => sum + point.weightZ, 0);
-  const fromGravity = GRAVITY_TILT_SD ** 2 * (totalWeightX ** 2 + totalWeightZ ** 2);
+  const fromGravity = fit.newestKeyframe.gravityVariance * (totalWeightX ** 2 + totalWeightZ ** 2);
   return (
     (depth / fit.appliedDepthScale) * variance.fromDepthNoise +
     pose * variance.fromPoseErrors +

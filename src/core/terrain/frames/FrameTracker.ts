@@ -1,8 +1,10 @@
+import { measureRiseM } from './compareGround';
+import { JumpDetector } from './JumpDetector';
 import type { GroundFrame } from './keyframe';
 import { getCameraPosition, sampleFrame, type FrameSamples } from './sampleFrame';
-import { getMeanHeightM, measureRiseM, selectGround, type Ground } from './selectGround';
+import { getMeanHeightM, selectGround, type Ground } from './selectGround';
+import { GRAVITY_TILT_SD } from '../sensorModel';
 
-import { getGroundDistanceM } from '~/core/geometry/ground';
 import type { GroundPoint, Vector3 } from '~/core/geometry/types';
 import type { SensorFrame } from '~/core/sensor/types';
 
@@ -12,14 +14,8 @@ const MAX_INTERVAL_S = 0.6;
 /** A standing golfer holds the phone higher than this above the ground, and lower above a table. */
 const MIN_STANDING_CLEARANCE_M = 1;
 const MIN_FURNITURE_RISE_M = 0.2;
-/** About five times the usual change in the ground's height from one frame to the next. */
-const MIN_VERTICAL_JUMP_M = 0.018;
-/** How far the height may have moved while no ground was in view or tracking was lost. */
-const UNOBSERVED_JUMP_SD_M = 0.05;
+/** After a longer time without ground, as when tracking was lost, a jump may have been missed. */
 const MAX_OBSERVED_INTERVAL_S = 1.5;
-/** The camera has jumped when it moves further than this plus a brisk walk. */
-const MIN_HORIZONTAL_JUMP_M = 0.2;
-const MAX_WALKING_SPEED_MPS = 2;
 /** The horizontal part of the optical axis at a pitch of 60°. Below it the heading fades out. */
 const MIN_HEADING_LENGTH = 0.5;
 
@@ -38,12 +34,11 @@ function getHeading({ cameraToWorld }: SensorFrame): GroundPoint {
 
 /** Follows the ground from frame to frame, and records the pose jumps between frames. */
 export class FrameTracker {
+  private readonly jumps = new JumpDetector();
   private frameCount = 0;
   private previousPose: { camera: Vector3; timeS: number } | null = null;
   private previousGround: { ground: Ground; timeS: number } | null = null;
   private hasStandingView = false;
-  private jumpVarianceM2 = 0;
-  private epoch = 0;
 
   constructor(
     private readonly origin: GroundPoint,
@@ -66,17 +61,17 @@ export class FrameTracker {
     const isStandingView = samples.camera.y - heightM >= MIN_STANDING_CLEARANCE_M;
     let replacesEarlierFrames = false;
     if (previous) {
-      const overlapRiseM = measureRiseM(previous.ground, ground);
+      const overlapRiseM = measureRiseM(previous.ground.patches, ground.patches);
       const hasOverlap = !Number.isNaN(overlapRiseM);
       const riseM = hasOverlap ? overlapRiseM : heightM - getMeanHeightM(previous.ground);
       if (riseM > MIN_FURNITURE_RISE_M && !isStandingView) {
         return null;
       }
       replacesEarlierFrames = riseM < -MIN_FURNITURE_RISE_M && !this.hasStandingView;
-      if (!hasOverlap || timeS - previous.timeS > MAX_OBSERVED_INTERVAL_S) {
-        this.jumpVarianceM2 += UNOBSERVED_JUMP_SD_M ** 2 + riseM ** 2;
-      } else if (Math.abs(riseM) > MIN_VERTICAL_JUMP_M) {
-        this.jumpVarianceM2 += riseM ** 2;
+      if (hasOverlap && timeS - previous.timeS < MAX_OBSERVED_INTERVAL_S) {
+        this.jumps.checkGroundChange(previous.ground.patches, ground.patches, riseM, timeS);
+      } else {
+        this.jumps.addUnobservedJump(riseM);
       }
     }
     this.hasStandingView ||= isStandingView;
@@ -87,23 +82,20 @@ export class FrameTracker {
       intervalS: Math.min(intervalS, MAX_INTERVAL_S),
       camera: samples.camera,
       heading: getHeading(frame),
-      jumpVarianceM2: this.jumpVarianceM2,
-      epoch: this.epoch,
+      jumpVarianceM2: this.jumps.jumpVarianceM2,
+      epoch: this.jumps.epoch,
+      gravityVariance: GRAVITY_TILT_SD ** 2 + this.jumps.getTiltVariance(timeS),
       patches: ground.patches,
     };
     return { samples, ground, groundFrame, replacesEarlierFrames };
   }
 
-  /** Starts a new epoch after a horizontal jump. Returns the time since the previous frame. */
+  /** Returns the time since the previous frame. */
   private trackPose(camera: Vector3, timeS: number): number {
     const previous = this.previousPose ?? { camera, timeS: timeS - NOMINAL_INTERVAL_S };
     this.previousPose = { camera, timeS };
     const intervalS = timeS - previous.timeS;
-    const maxDistanceM = MIN_HORIZONTAL_JUMP_M + MAX_WALKING_SPEED_MPS * intervalS;
-    if (getGroundDistanceM(previous.camera, camera) > maxDistanceM) {
-      this.epoch += 1;
-      this.jumpVarianceM2 += UNOBSERVED_JUMP_SD_M ** 2;
-    }
+    this.jumps.checkCameraMove(previous.camera, camera, intervalS);
     return intervalS;
   }
 }

@@ -18,8 +18,10 @@ export interface GroundFrame {
   readonly heading: GroundPoint;
   /** The summed variance of all vertical pose jumps so far. */
   readonly jumpVarianceM2: number;
-  /** The number of horizontal pose jumps so far. Frames of different epochs do not line up. */
+  /** Frames of different epochs do not line up: the pose jumped sideways or in tilt between them. */
   readonly epoch: number;
+  /** Per axis, of the tilt that this frame shares with all others. */
+  readonly gravityVariance: number;
   readonly patches: PatchesBySpan;
 }
 
@@ -50,6 +52,7 @@ export function createKeyframe(frames: readonly GroundFrame[]): Keyframe {
     heading: computeMeanPoint(frames.map((frame) => frame.heading)),
     jumpVarianceM2: frames[0].jumpVarianceM2,
     epoch: frames[0].epoch,
+    gravityVariance: frames[0].gravityVariance,
     frameCount: frames.length,
     settlingShare: computeMean(frames.map((frame) => Math.exp(-frame.timeS / SETTLING_TIME_S))),
     isUnsettled: false,

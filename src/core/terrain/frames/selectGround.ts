@@ -1,3 +1,4 @@
+import { measureRiseM } from './compareGround';
 import { findSmoothRegions } from './findSmoothRegions';
 import { mergePatch, reduceToPatches, type Patch, type PatchesBySpan } from './patch';
 import type { FrameSamples } from './sampleFrame';
@@ -12,8 +13,6 @@ const MAX_STEP_M = 0.03;
 const MAX_GAP_SLOPE = 0.08;
 /** A region this far above the nearest part of another is furniture. */
 const MIN_FURNITURE_HEIGHT_M = 0.15;
-/** Patches of one span compare in height only when their centroids are this close, in spans. */
-const MAX_CENTROID_SHIFT = 0.3;
 
 /** The part of one frame that shows the ground. */
 export interface Ground {
@@ -23,18 +22,6 @@ export interface Ground {
 
 export function getMeanHeightM({ patches }: Ground): number {
   return computeMean(Array.from(patches.values(), (patch) => patch.heightM));
-}
-
-/** The median rise from `previous` to `current` on the spans that both saw. NaN without any. */
-export function measureRiseM(previous: Ground, current: Ground): number {
-  const rises: number[] = [];
-  for (const patch of current.patches.values()) {
-    const other = previous.patches.get(patch.span);
-    if (other && Math.hypot(patch.u - other.u, patch.v - other.v) < MAX_CENTROID_SHIFT) {
-      rises.push(patch.heightM - other.heightM);
-    }
-  }
-  return computeMedian(rises);
 }
 
 /** How far `region` is above `base` (negative: below) beyond what a slope across the gap explains. */
@@ -65,7 +52,7 @@ function findMainRegion(regions: readonly Ground[], previous: Ground | null): Gr
     .sort((first, second) => second.sampleIndices.length - first.sampleIndices.length);
   return (
     candidates.find(
-      (region) => previous && Math.abs(measureRiseM(previous, region)) < MAX_STEP_M
+      (region) => previous && Math.abs(measureRiseM(previous.patches, region.patches)) < MAX_STEP_M
     ) ??
     candidates.find((region) =>
       candidates.every(
