@@ -25,7 +25,7 @@ type Role = Parameters<Page['getByRole']>[0];
 
 /** For Metro's cold build and for a whole walk, on a slow or busy machine. */
 const LONG_TIMEOUT_MS = 600_000;
-const ACTION_TIMEOUT_MS = 120_000;
+const ACTION_TIMEOUT_MS = 180_000;
 const LAYOUT_DELAY_MS = 200;
 const DEFAULT_SIZE: Size = { width: 390, height: 844 };
 

@@ -60,6 +60,7 @@ async function captureState(app: AppPage, step: Step, options: Options): Promise
       await app.page.screenshot({ path: path.join(directory, `${step.name}.png`) });
     }
   }
+  await app.setLanguage(options.language[0]);
 }
 
 /** Runs `flow` up to its last selected state. Returns its errors. */

@@ -2,14 +2,14 @@ import * as THREE from 'three';
 
 import type { Course } from './course';
 import { getSafeAreaInsets } from './safeArea';
-import { CAMERA_HEIGHT_M, createWalk, sampleWalk, VERTICAL_FOV_DEG } from './walk';
+import { CAMERA_HEIGHT_M, createWalk, getFocalLength, sampleWalk, VERTICAL_FOV_DEG } from './walk';
 import type { Keyframe } from './walk';
 
 import type { Ray } from '~/core/geometry/types';
 import { clamp } from '~/core/statistics';
 
 /** Room for the top HUD and a label, and for the result card, inside the safe area. */
-const TOP_HUD_HEIGHT = 108;
+const TOP_HUD_HEIGHT = 116;
 const BOTTOM_CARD_HEIGHT = 350;
 const MIN_PITCH_RAD = -0.1;
 const MAX_PITCH_RAD = 1.4;
@@ -92,7 +92,7 @@ export class SimulatedCamera {
 
   /** Turns the camera so that the scene follows a pointer movement, given in points. */
   drag(deltaX: number, deltaY: number): void {
-    const radPerPoint = THREE.MathUtils.degToRad(VERTICAL_FOV_DEG) / this.viewHeight;
+    const radPerPoint = 1 / getFocalLength(this.viewHeight);
     const { pitchRad } = sampleWalk(this.walk, this.timeS);
     const draggedPitchRad = pitchRad + this.dragRad.pitch - deltaY * radPerPoint;
     this.dragRad = {

@@ -26,10 +26,17 @@ const TURN_RATE_RAD_PER_S = MathUtils.degToRad(85);
 const HOLD_DURATION_S = 2;
 /** Fixed, so that resizing the window does not change when the walk ends. */
 const ADDRESS_DURATION_S = 2.6;
+/** How far behind the ball the walk may end. */
+const SETBACK_RANGE_M = { min: 1.2, max: 4, step: 0.05 };
 const WALKING_PITCH_RAD = MathUtils.degToRad(46);
 /** The golfer walks this far to the right of the line, turned toward it. */
 const SIDE_OFFSET_M = 0.4;
 const INWARD_YAW_RAD = MathUtils.degToRad(15);
+
+/** In the unit of `viewHeight`. */
+export function getFocalLength(viewHeight: number): number {
+  return viewHeight / 2 / Math.tan(MathUtils.degToRad(VERTICAL_FOV_DEG / 2));
+}
 
 function lookAt({ green }: Course, position: GroundPoint, target: GroundPoint): Viewpoint {
   const dropM =
@@ -42,7 +49,7 @@ function lookAt({ green }: Course, position: GroundPoint, target: GroundPoint): 
 }
 
 /** The rows of the view, in points from its top, that the HUD leaves free for the putt. */
-export interface Framing {
+interface Framing {
   readonly viewHeight: number;
   readonly holeRow: number;
   readonly ballRow: number;
@@ -51,14 +58,17 @@ export interface Framing {
 /** The nearest viewpoint behind the ball from which the putt fits between the rows of `framing`. */
 function findAddressViewpoint(course: Course, framing: Framing): Viewpoint {
   const halfHeight = framing.viewHeight / 2;
-  const focalLength = halfHeight / Math.tan(MathUtils.degToRad(VERTICAL_FOV_DEG / 2));
+  const focalLength = getFocalLength(framing.viewHeight);
   const ballAngleRad = Math.atan((framing.ballRow - halfHeight) / focalLength);
   const holeAngleRad = Math.atan((framing.holeRow - halfHeight) / focalLength);
-  for (let setbackM = 1.2; ; setbackM += 0.05) {
+  for (let setbackM = SETBACK_RANGE_M.min; ; setbackM += SETBACK_RANGE_M.step) {
     const position = { x: -0.06 * setbackM, z: setbackM };
     const toBall = lookAt(course, position, course.ball);
     const toHole = lookAt(course, position, course.hole);
-    if (toBall.pitchRad - toHole.pitchRad <= ballAngleRad - holeAngleRad || setbackM > 4) {
+    if (
+      toBall.pitchRad - toHole.pitchRad <= ballAngleRad - holeAngleRad ||
+      setbackM > SETBACK_RANGE_M.max
+    ) {
       return { ...toHole, pitchRad: toBall.pitchRad - ballAngleRad };
     }
   }

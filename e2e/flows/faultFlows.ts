@@ -95,7 +95,20 @@ export const FAULT_FLOWS: readonly Flow[] = [
     ],
   },
   createOutcomeFlow('too-short', 'outcome.changeMarks'),
-  createOutcomeFlow('too-long', 'outcome.changeMarks'),
+  {
+    scenario: 'too-long',
+    steps: [
+      {
+        name: 'scan-too-long',
+        async enter(app) {
+          await app.press('home.readPutt');
+          await app.waitForText('scan.guidance.distanceOutOfRange');
+          await app.togglePause();
+        },
+      },
+      createTextStep('outcome-too-long', 'outcome.changeMarks', 'scan.compute'),
+    ],
+  },
   createOutcomeFlow('steep', 'outcome.slopeExceedsFriction.title'),
   createOutcomeFlow('slope-exceeds-friction', 'outcome.slopeExceedsFriction.title'),
   createOutcomeFlow('path-out-of-bounds', 'outcome.pathOutOfBounds.title'),

@@ -2,14 +2,14 @@ import * as THREE from 'three';
 
 import type { OverlayLabel } from '~/core/overlay/types';
 import { clamp } from '~/core/statistics';
-import { colors, radii } from '~/theme';
+import { colors, radii, spacing } from '~/theme';
 
 const FONT_SIZE = 13;
 const PANEL_HEIGHT = 28;
-const PANEL_PADDING = 10;
+const PANEL_PADDING = spacing.md;
 /** Between the projected point and the panel. */
-const GAP = 20;
-const EDGE_MARGIN = 8;
+const GAP = spacing.xl;
+const EDGE_MARGIN = spacing.sm;
 
 /** `context` is scaled to points, and `size` is the view's size in points. */
 export function drawLabel(
