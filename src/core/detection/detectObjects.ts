@@ -1,6 +1,6 @@
 import { findCandidates } from './image/findCandidates';
-import type { Candidate } from './image/types';
 import { cropImage } from './image/pyramid';
+import type { Candidate } from './image/types';
 import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
 import { getUpAngleRad, locateObject } from './locateObject';
 import { RADIUS_M } from './objectRadii';

@@ -1,7 +1,7 @@
 import { getExtent, type Ellipse } from './image/ellipse';
 import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
-import type { MarkerKind } from './types';
 import { RADIUS_M } from './objectRadii';
+import type { MarkerKind } from './types';
 import type { Vector3 } from '../geometry/types';
 import type { CameraIntrinsics, SensorFrame } from '../sensor/types';
 import type { BiasEstimate } from '../terrain/calibration';

@@ -1,6 +1,6 @@
+import { RADIUS_M } from './objectRadii';
 import { ASSOCIATION_RADIUS_M, findNearest, updateTracks, type ObjectTrack } from './objectTracks';
 import type { Detection, Marker, MarkerKind, Markers } from './types';
-import { RADIUS_M } from './objectRadii';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { Vector3 } from '../geometry/types';
 

@@ -2,8 +2,6 @@ import { createPhotoSearch, findCandidates } from './findCandidates';
 import type { Candidate } from './types';
 import { convertToYCbCr } from '../../../../dev/simulation/color/convertToYCbCr';
 import { createPerson } from '../../../../dev/simulation/color/distractors';
-import { createDisc } from '../../../../dev/simulation/color/shapes';
-import type { Decal, Model } from '../../../../dev/simulation/color/stage';
 import {
   CUPS,
   BALLS,
@@ -14,6 +12,8 @@ import {
   TURFS,
   type SampleConditions,
 } from '../../../../dev/simulation/color/sampleStage';
+import { createDisc } from '../../../../dev/simulation/color/shapes';
+import type { Decal, Model } from '../../../../dev/simulation/color/stage';
 import { createRandom } from '../../../../dev/simulation/random';
 import { runSteps } from '../../steps';
 import { MIN_PLACEMENT_CONFIDENCE } from '../objectTracks';

@@ -1,11 +1,9 @@
 import { classifyOutline } from './classifyOutline';
 import { discountLookAlikes, type TracedCandidate } from './discountLookAlikes';
-
 import { findOutlines, type Search } from './findOutlines';
 import { buildPyramid } from './pyramid';
 import { reconcileCandidates } from './reconcileCandidates';
 import type { Candidate } from './types';
-
 import type { YCbCrImage } from '../../sensor/types';
 import type { Steps } from '../../steps';
 
