@@ -38,7 +38,7 @@ export async function readPuttFromFrames(
   );
   await scanner.start();
   await frameSource.playFrames(frames);
-  const surface = await scanner.estimateSurface();
+  const surface = await scanner.estimateSurface(putt);
   await scanner.stop();
   return surface
     ? runSteps(computeRead({ surface, ...putt }))
