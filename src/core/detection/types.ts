@@ -1,4 +1,4 @@
-import type { Vector3 } from '../geometry/types';
+import type { GroundPoint, Vector3 } from '../geometry/types';
 
 export type MarkerKind = 'ball' | 'hole';
 export type MarkerSource = 'auto' | 'manual';
@@ -14,6 +14,8 @@ export interface Detection {
   readonly confidence: number;
   /** Only such detections count toward placing a marker. */
   readonly isNearCrosshair: boolean;
+  /** The ground under the crosshair. It must stay nearly still for the object to count as held. */
+  readonly crosshairPoint?: GroundPoint;
 }
 
 export interface Marker {

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '../subscription';
 import type { Detection } from '~/core/detection/types';
 import type { Vector3 } from '~/core/geometry/types';
 import type { TrackingState } from '~/core/sensor/types';
-import type { SurfaceEstimate } from '~/core/terrain/types';
+import type { GroundLine, SurfaceEstimate } from '~/core/terrain/types';
 
 export interface DepthScanner {
   /** False only when the phone is known to lack a depth sensor. */
@@ -27,6 +27,9 @@ export interface DepthScanner {
    * bottom right. Null when the ray misses it.
    */
   raycast(x: number, y: number): Promise<Vector3 | null>;
-  /** An estimate from every frame received so far. Null before the first usable frame. */
-  estimateSurface(): Promise<SurfaceEstimate | null>;
+  /**
+   * The best estimate so far, or null before the first usable frame. With a `line`, a long scan fits
+   * only the frames that saw it best, which bounds the cost.
+   */
+  estimateSurface(line?: GroundLine): Promise<SurfaceEstimate | null>;
 }
