@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '~/components/Screen';
@@ -6,6 +6,7 @@ import { useAvailability } from '~/contexts/AvailabilityContext';
 import { useServices } from '~/contexts/ServicesContext';
 import { useSettings } from '~/contexts/SettingsContext';
 import { useToast } from '~/contexts/ToastContext';
+import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 import { useCameraPermission } from '~/hooks/useCameraPermission';
 import { useSaveSettings } from '~/hooks/useSaveSettings';
 import type { RootScreenProps } from '~/navigation/types';
@@ -15,7 +16,7 @@ import { CameraView } from '~/views/scan/CameraView';
 import { ScanBlockedView } from '~/views/scan/ScanBlockedView';
 
 /** Opens the camera once the permission, the sensor check and the guide are all behind it. */
-export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): ReactNode {
+export function ScanScreen({ route }: RootScreenProps<'Scan'>): ReactNode {
   const { t } = useTranslation();
   const { scanner } = useServices();
   const { showToast } = useToast();
@@ -23,10 +24,12 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
   const saveSettings = useSaveSettings();
   const { availability, recheck } = useAvailability();
   const { status: permission, request: requestPermission } = useCameraPermission();
+  const [wasPromptShown, setWasPromptShown] = useState(false);
+  const closeCamera = useCloseCamera();
 
   useEffect(() => {
     if (permission === 'undetermined') {
-      requestPermission();
+      requestPermission().then(() => setWasPromptShown(true));
     }
   }, [permission, requestPermission]);
 
@@ -45,8 +48,9 @@ export function ScanScreen({ navigation, route }: RootScreenProps<'Scan'>): Reac
     await recheck();
   }
 
-  if (permission === 'denied') {
-    return <CameraDeniedView onClose={() => navigation.goBack()} />;
+  // A prompt that closed without an answer leaves the permission undetermined.
+  if (permission === 'denied' || (permission === 'undetermined' && wasPromptShown)) {
+    return <CameraDeniedView onClose={closeCamera} />;
   }
   if (availability === 'needsArCore') {
     return <ScanBlockedView reason="needsArCore" onAction={installArCore} />;

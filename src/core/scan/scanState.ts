@@ -55,6 +55,11 @@ export function getPlacedMarkers({ ball, hole }: Markers): PlacedMarkers | null 
   return ball?.isPlaced && hole?.isPlaced ? { ball, hole } : null;
 }
 
+/** From the press of Compute on, the markers stay where the read has them. */
+export function canMoveMarkers({ isComputing, computation }: ScanState): boolean {
+  return !isComputing && computation === null;
+}
+
 /** The read, while it can be drawn on the grass. */
 export function getAnchoredRead({ computation }: ScanState): PuttRead | null {
   return computation?.isAnchored && computation.outcome.status === 'ok'

@@ -48,12 +48,16 @@ export function useClipRecording(saveSession: () => Promise<string | null>): Cli
   }
 
   async function record(): Promise<void> {
+    let isStopRequested = false;
     const stopRequest = new Promise<void>((resolve) => {
-      requestStopRef.current = resolve;
+      requestStopRef.current = () => {
+        isStopRequested = true;
+        resolve();
+      };
     });
     setStatus('starting');
     const sessionId = await saveSession();
-    if (sessionId !== null && isMountedRef.current) {
+    if (sessionId !== null && !isStopRequested) {
       const onStarted = (): void => setStatus('recording');
       reportOutcome(await recordClip(services, { sessionId, stopRequest, onStarted }));
     }

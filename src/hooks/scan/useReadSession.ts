@@ -32,11 +32,12 @@ export function useReadSession(computation: Computation, read: PuttRead): ReadSe
   const { t } = useTranslation();
   const { storage, haptics, createId } = useServices();
   const { units } = useSettings().settings;
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const { mode, controller } = useScan();
   const [renderedEntry, setRenderedEntry] = useState<Entry | null>(null);
   // A second tap can arrive before the render that follows the first, and must reuse its ids.
   const entryRef = useRef<Entry | null>(null);
+  const failedSessionIdRef = useRef<string | null>(null);
 
   function setEntry(entry: Entry): Entry {
     entryRef.current = entry;
@@ -79,9 +80,11 @@ export function useReadSession(computation: Computation, read: PuttRead): ReadSe
   }
 
   async function writeEntry(entry: Entry): Promise<string | null> {
+    const sessionId = entry.record.session.id;
     try {
       await storage.sessions.save(entry.record);
     } catch {
+      failedSessionIdRef.current = sessionId;
       showToast({
         message: t('result.saveFailed'),
         tone: 'error',
@@ -89,11 +92,16 @@ export function useReadSession(computation: Computation, read: PuttRead): ReadSe
       });
       return null;
     }
+    // The toast of the failed write is now wrong, and its retry would restore an older label.
+    if (failedSessionIdRef.current === sessionId) {
+      failedSessionIdRef.current = null;
+      hideToast();
+    }
     haptics.play('success');
     if (entryRef.current?.computationId === entry.computationId) {
       setEntry({ ...entry, isSaved: true });
     }
-    return entry.record.session.id;
+    return sessionId;
   }
 
   async function save(label?: string | null): Promise<string | null> {

@@ -23,7 +23,7 @@ export function useScanLifecycle(mode: SessionMode): Scan {
         lifecycle.keepAwake(),
         lifecycle.onBackground(() => controller.stop()),
         lifecycle.onForeground(() => controller.start()),
-        () => controller.stop(),
+        () => controller.close(),
       ];
       controller.start();
       return () => cleanups.forEach((cleanup) => cleanup());

@@ -21,6 +21,18 @@ interface Solution extends Pick<Computation, 'outcome' | 'aimPoint'> {
   readonly input: ReadInput;
 }
 
+/** Stands in for a solution that could not be computed. More scanning is the golfer's only remedy. */
+const UNUSABLE_SCAN = {
+  input: null,
+  outcome: { status: 'inconsistentScan', isSteepTerrain: false },
+  aimPoint: null,
+} as const;
+
+function logSolverError(error: unknown): null {
+  console.error('Computing the read failed.', error);
+  return null;
+}
+
 async function solveRead(input: ReadInput): Promise<Solution> {
   const { surface, markers, stimp } = input;
   const outcome = await runStepsCooperatively(
@@ -30,7 +42,10 @@ async function solveRead(input: ReadInput): Promise<Solution> {
   return { input, outcome, aimPoint };
 }
 
-/** Keeps the store's `computation` current. Of overlapping requests, only the newest is applied. */
+/**
+ * Keeps the store's `computation` current. Of overlapping requests, only the newest is applied.
+ * No request rejects.
+ */
 export class ReadComputer {
   /** What the store's computation was solved from. */
   private input: ReadInput | null = null;
@@ -48,13 +63,13 @@ export class ReadComputer {
   }
 
   compute(markers: PlacedMarkers, stimp: number): Promise<void> {
-    return this.replaceComputation(this.solveNewestSurface(markers, stimp));
+    return this.replaceComputation(markers, this.solveNewestSurface(markers, stimp));
   }
 
   /** Another green speed makes another read, which can be saved in its own right. */
   async changeStimp(stimp: number): Promise<void> {
     if (this.input !== null) {
-      await this.replaceComputation(solveRead({ ...this.input, stimp }));
+      await this.replaceComputation(this.input.markers, solveRead({ ...this.input, stimp }));
     }
   }
 
@@ -64,7 +79,8 @@ export class ReadComputer {
       return;
     }
     const requestId = this.beginRequest();
-    const solution = await this.solveNewestSurface(this.input.markers, this.input.stimp);
+    const { markers, stimp } = this.input;
+    const solution = await this.solveNewestSurface(markers, stimp).catch(logSolverError);
     if (requestId !== this.newestRequestId) {
       return;
     }
@@ -81,9 +97,13 @@ export class ReadComputer {
     this.publish(this.input, computation && { ...computation, isFrozen: true });
   }
 
-  /** Also cancels pending requests. */
-  clear(): void {
+  /** Cancels pending requests, and refines nothing until the next request. */
+  cancel(): void {
     this.beginRequest();
+  }
+
+  clear(): void {
+    this.cancel();
     this.publish(null, null);
   }
 
@@ -100,27 +120,19 @@ export class ReadComputer {
     return surface && solveRead({ surface, markers, stimp });
   }
 
-  private async replaceComputation(pendingSolution: Promise<Solution | null>): Promise<void> {
+  private async replaceComputation(
+    markers: PlacedMarkers,
+    pendingSolution: Promise<Solution | null>
+  ): Promise<void> {
     const id = this.beginRequest();
-    const solution = await pendingSolution;
+    const solution = await pendingSolution.catch(logSolverError);
     if (id !== this.newestRequestId) {
       return;
     }
-    if (solution === null) {
-      this.clear();
-      return;
-    }
-    const { input, outcome, aimPoint } = solution;
+    const { input, outcome, aimPoint } = solution ?? UNUSABLE_SCAN;
     const isAnchored = this.store.getState().computation?.isAnchored ?? true;
     this.earliestRefinementMs = 0;
-    this.publish(input, {
-      id,
-      markers: input.markers,
-      outcome,
-      aimPoint,
-      isFrozen: false,
-      isAnchored,
-    });
+    this.publish(input, { id, markers, outcome, aimPoint, isFrozen: false, isAnchored });
   }
 
   private getRefinableComputation(): Computation | null {

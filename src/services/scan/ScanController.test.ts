@@ -4,7 +4,10 @@ import { createFakeServices } from '../../../dev/createFakeServices';
 const HEATMAP = { mode: 'slope', heatSensitivity: 3 };
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 async function runPendingWork(promise?) {
   await jest.runAllTimersAsync();
@@ -52,7 +55,8 @@ describe('scanning', () => {
   });
 
   test('a failed raycast places nothing and waits for another tap', async () => {
-    const { controller } = await startScan();
+    const { controller, scanner } = await startScan();
+    scanner.emitTracking('tracking');
     controller.setMarkingKind('ball');
     await controller.markAt(0.5, 0.5);
     expect(controller.getState()).toMatchObject({
@@ -67,6 +71,21 @@ describe('scanning', () => {
     expect(controller.getState().computation).toBeNull();
   });
 
+  test('detection pauses from the start of compute', async () => {
+    const { controller, scanner } = await startScan();
+    scanner.emitCompleteScan();
+    const computation = controller.compute(10);
+    expect(scanner.isDetectionEnabled).toBe(false);
+    await runPendingWork(computation);
+  });
+
+  test('a closed controller draws nothing', async () => {
+    const { controller, arScene } = await computeRead();
+    await controller.close();
+    await runPendingWork(controller.setHeatmap(HEATMAP));
+    expect(arScene.layers.size).toBe(0);
+  });
+
   test('stopping clears every overlay layer', async () => {
     const { controller, arScene } = await computeRead();
     controller.setHeatmap(HEATMAP);
@@ -79,6 +98,54 @@ describe('scanning', () => {
     scanner.emitCompleteScan();
     await runPendingWork(Promise.all([controller.compute(10), controller.stop()]));
     expect(controller.getState()).toMatchObject({ computation: null, isComputing: false });
+  });
+});
+
+describe('a rejection of the scanner', () => {
+  const error = new Error('Injected');
+
+  beforeEach(() => jest.spyOn(console, 'error').mockImplementation());
+
+  test('in compute becomes an outcome', async () => {
+    const { controller, scanner } = await startScan();
+    scanner.emitCompleteScan();
+    jest.spyOn(scanner, 'estimateSurface').mockRejectedValue(error);
+    await controller.compute(10);
+    expect(controller.getState()).toMatchObject({
+      isComputing: false,
+      computation: { outcome: { status: 'inconsistentScan' } },
+    });
+  });
+
+  test('in one refinement does not block the next', async () => {
+    const { controller, scanner } = await computeRead();
+    jest.spyOn(scanner, 'estimateSurface').mockRejectedValueOnce(error);
+    await runPendingWork(scanner.emitMesh());
+    await runPendingWork(scanner.emitMesh({ sideSlopePct: 3 }));
+    expect(getRead(controller).result.sideSlopePct).toBeCloseTo(3);
+  });
+
+  test('in a raycast counts as a missed tap', async () => {
+    const { controller, scanner } = await startScan();
+    scanner.emitTracking('tracking');
+    jest.spyOn(scanner, 'raycast').mockRejectedValue(error);
+    controller.setMarkingKind('ball');
+    await controller.markAt(0.5, 0.5);
+    expect(controller.getState().hasTapMissed).toBe(true);
+  });
+
+  test('in stop does not reject a rescan', async () => {
+    const { controller, scanner } = await startScan();
+    jest.spyOn(scanner, 'stop').mockRejectedValue(error);
+    await expect(controller.rescan()).resolves.toBeUndefined();
+  });
+
+  test('in the start of a stopped scan does not fail the next scan', async () => {
+    const services = createFakeServices();
+    jest.spyOn(services.scanner, 'start').mockRejectedValueOnce(error);
+    const controller = new ScanController(services, 'read');
+    await Promise.all([controller.start(), controller.rescan()]);
+    expect(controller.getState().tracking).toBe('initializing');
   });
 });
 

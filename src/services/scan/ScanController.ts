@@ -16,7 +16,7 @@ import { tryAim } from '~/core/putt/tryAim';
 import type { AimTrial, PuttRead } from '~/core/putt/types';
 import { canCompute } from '~/core/scan/guidance';
 import { measureScanProgress } from '~/core/scan/scanProgress';
-import { getAnchoredRead, getPlacedMarkers } from '~/core/scan/scanState';
+import { canMoveMarkers, getAnchoredRead, getPlacedMarkers } from '~/core/scan/scanState';
 import type { SessionMode } from '~/core/session/types';
 import type { SurfaceEstimate } from '~/core/terrain/types';
 
@@ -24,7 +24,8 @@ type ScanServices = Pick<AppServices, 'scanner' | 'arScene'>;
 
 /**
  * Runs one visit to the camera screen: feeds the scanner's events to the scan state and draws that
- * state on the grass. It holds the surface, which is too large for React state.
+ * state on the grass. It holds the surface, which is too large for React state. Its promises never
+ * reject, so event handlers need not await them.
  */
 export class ScanController {
   private readonly store = createScanStore();
@@ -56,31 +57,39 @@ export class ScanController {
       return;
     }
     const { scanner } = this.services;
-    this.subscriptions = [
+    const subscriptions = [
       this.store.subscribe(() => this.applyState()),
       scanner.onTracking((tracking) => this.store.dispatch({ type: 'trackingChanged', tracking })),
       scanner.onMesh((surface) => this.receiveSurface(surface)),
       scanner.onDetection((detections) => this.receiveDetections(detections)),
     ];
+    this.subscriptions = subscriptions;
     try {
       await scanner.start();
     } catch {
-      this.store.dispatch({ type: 'trackingChanged', tracking: 'failed' });
+      // The failure of a scan that was stopped meanwhile says nothing about a later one.
+      if (this.subscriptions === subscriptions) {
+        this.store.dispatch({ type: 'trackingChanged', tracking: 'failed' });
+      }
     }
   }
 
   /** Discards the scan. The numbers of a computed read stay. */
   async stop(): Promise<void> {
-    this.subscriptions.forEach((unsubscribe) => unsubscribe());
-    this.subscriptions = [];
+    const release = this.releaseScanner();
     this.surface = null;
     this.tracker = EMPTY_MARKER_TRACKER;
     this.store.dispatch({ type: 'scanReset' });
     if (this.getState().computation === null) {
       this.resumeScanning();
     }
-    this.presenter.present(EMPTY_OVERLAY_CONTENT);
-    await this.services.scanner.stop();
+    await release;
+  }
+
+  /** Ends the visit. The state stays as it is, since it is on screen until the route has closed. */
+  close(): Promise<void> {
+    this.readComputer.cancel();
+    return this.releaseScanner();
   }
 
   async rescan(): Promise<void> {
@@ -112,8 +121,10 @@ export class ScanController {
   /** Places the marker being marked under a view point, given as in `DepthScanner.raycast`. */
   async markAt(x: number, y: number): Promise<void> {
     const kind = this.getState().markingKind;
-    const point = await this.services.scanner.raycast(x, y);
-    if (kind === null || kind !== this.getState().markingKind) {
+    const point = await this.services.scanner.raycast(x, y).catch(() => null);
+    const { markingKind, tracking } = this.getState();
+    // Without tracking, the ray starts from an unknown pose.
+    if (kind === null || kind !== markingKind || tracking !== 'tracking') {
       return;
     }
     if (point === null) {
@@ -164,14 +175,23 @@ export class ScanController {
     this.applyState();
   }
 
+  private async releaseScanner(): Promise<void> {
+    this.subscriptions.forEach((unsubscribe) => unsubscribe());
+    this.subscriptions = [];
+    this.presenter.present(EMPTY_OVERLAY_CONTENT);
+    await this.services.scanner
+      .stop()
+      .catch((error) => console.error('Stopping the scanner failed.', error));
+  }
+
   private receiveSurface(surface: SurfaceEstimate): void {
     this.updateScene(surface, this.tracker);
-    this.readComputer.refine().catch(console.error);
+    this.readComputer.refine();
   }
 
   private receiveDetections(detections: readonly Detection[]): void {
-    const { tracking, computation } = this.getState();
-    if (tracking === 'tracking' && computation === null) {
+    const state = this.getState();
+    if (state.tracking === 'tracking' && canMoveMarkers(state)) {
       this.updateScene(this.surface, trackDetections(this.tracker, detections));
     }
   }
@@ -188,10 +208,15 @@ export class ScanController {
   }
 
   private applyState(): void {
+    // The scanner and the AR scene are shared with the next visit.
+    if (this.subscriptions.length === 0) {
+      return;
+    }
     const state = this.getState();
     const { markers, computation } = state;
-    const isRevealed = this.mode === 'read' || this.aimTrial !== null;
-    this.services.scanner.setDetectionEnabled(computation === null);
+    const isDetached = computation?.isAnchored === false;
+    const isRevealed = !isDetached && (this.mode === 'read' || this.aimTrial !== null);
+    this.services.scanner.setDetectionEnabled(canMoveMarkers(state));
     this.presenter.present({
       surface: this.surface,
       markers,
