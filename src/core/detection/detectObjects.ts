@@ -6,15 +6,13 @@ import { getUpAngleRad, locateObject } from './locateObject';
 import { RADIUS_M } from './objectRadii';
 import { MIN_PLACEMENT_CONFIDENCE } from './objectTracks';
 import type { Detection, MarkerKind } from './types';
+import type { GroundPoint } from '../geometry/types';
 import type { ColorImage, SensorFrame } from '../sensor/types';
 import { clamp } from '../statistics';
 import type { Steps } from '../steps';
 import { DEFAULT_CALIBRATION, type SensorCalibration } from '../terrain/calibration';
 
-/**
- * 5°. A golfer who walks past an object at 0.6 m/s sweeps the crosshair over it at 11°/s or more,
- * which leaves it near the crosshair for fewer than the five frames that place a marker.
- */
+/** 5°, the ring of the crosshair. */
 const CROSSHAIR_RADIUS_TAN = 0.0875;
 /** 6.5°. Objects just outside the crosshair are reported too, as targets for a manual mark. */
 const SEARCH_RADIUS_TAN = 0.114;
@@ -37,16 +35,17 @@ export function* detectObjects(
   { rangeBias }: SensorCalibration = DEFAULT_CALIBRATION
 ): Steps<Detection[]> {
   const { color } = frame;
-  const pixelsPerM = color && measurePixelsPerM(frame, color);
-  if (!color || !pixelsPerM || pixelsPerM * RADIUS_M.ball < MIN_BALL_RADIUS_PX) {
+  const crosshair = color && measureCrosshair(frame, color);
+  if (!crosshair || crosshair.pixelsPerM * RADIUS_M.ball < MIN_BALL_RADIUS_PX) {
     return [];
   }
+  const { pixelsPerM, crosshairPoint } = crosshair;
   const radiusPx = SEARCH_RADIUS_TAN * color.intrinsics.fx;
-  const window = cropCenter(color, radiusPx + MARGIN_HOLE_RADII * RADIUS_M.hole * pixelsPerM);
-  const { intrinsics } = window;
-  const area = { x: (window.width - 1) / 2, y: (window.height - 1) / 2, radiusPx };
+  const crop = cropCenter(color, radiusPx + MARGIN_HOLE_RADII * RADIUS_M.hole * pixelsPerM);
+  const { intrinsics } = crop;
+  const area = { x: (crop.width - 1) / 2, y: (crop.height - 1) / 2, radiusPx };
   const cellSize = selectCellSize(RADIUS_M.ball * pixelsPerM);
-  const candidates = yield* findCandidates(window, {
+  const candidates = yield* findCandidates(crop, {
     area,
     // A foreshortened cup, or its liner alone, is one to two times as large as a ball.
     cellSizes: [cellSize, 2 * cellSize],
@@ -67,7 +66,7 @@ export function* detectObjects(
     const { kind, ellipse, confidence } = candidate;
     const location = locateObject(frame, intrinsics, rangeBias, kind, ellipse);
     const isNearCrosshair = candidate === selectTarget(nearCandidates, kind);
-    return location ? [{ ...location, kind, confidence, isNearCrosshair }] : [];
+    return location ? [{ ...location, kind, confidence, isNearCrosshair, crosshairPoint }] : [];
   });
 }
 
@@ -77,14 +76,19 @@ function selectTarget(nearestFirst: readonly Candidate[], kind: MarkerKind): Can
   return sameKind.find(({ confidence }) => confidence >= MIN_PLACEMENT_CONFIDENCE) ?? sameKind[0];
 }
 
-/** The image scale on the ground under the crosshair. Null when no ground is measured there. */
-function measurePixelsPerM(frame: SensorFrame, color: ColorImage): number | null {
+/** The ground under the crosshair and the image scale there. Null when it was not measured. */
+function measureCrosshair(
+  frame: SensorFrame,
+  color: ColorImage
+): { crosshairPoint: GroundPoint; pixelsPerM: number } | null {
+  const pose = frame.cameraToWorld;
   const { width, height, intrinsics } = color;
   const direction = getViewDirection(intrinsics, (width - 1) / 2, (height - 1) / 2);
   const ground = measureLocalGround(frame, direction);
-  const ray = getWorldRay(frame.cameraToWorld, direction);
+  const ray = getWorldRay(pose, direction);
   const depthM = ground && ray.y < 0 ? ground.dropM / -ray.y : 0;
-  return depthM >= MIN_DEPTH_M ? intrinsics.fx / depthM : null;
+  const crosshairPoint = { x: pose[12] + depthM * ray.x, z: pose[14] + depthM * ray.z };
+  return depthM >= MIN_DEPTH_M ? { crosshairPoint, pixelsPerM: intrinsics.fx / depthM } : null;
 }
 
 function cropCenter(color: ColorImage, halfSizePx: number): ColorImage {

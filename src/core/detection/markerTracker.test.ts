@@ -61,6 +61,16 @@ describe('automatic placement', () => {
     expect(trackFrames(20, [detection]).markers.ball).toBeNull();
   });
 
+  test.each([
+    ['is not chosen when the crosshair passes it at 0.6 m/s', 0.12, null],
+    ['is chosen when the crosshair only wavers over it', 0.02, { isPlaced: true }],
+  ])('a cup %s', (_, stepM, hole) => {
+    const frames = Array.from({ length: 9 }, (_, index) => [
+      { ...HOLE, crosshairPoint: createPoint(stepM * (index - 4)) },
+    ]);
+    expect(frames.reduce(trackDetections, EMPTY_MARKER_TRACKER).markers).toMatchObject({ hole });
+  });
+
   test('a cup passed twice is not chosen', () => {
     const passed = trackFrames(2, [{ ...HOLE, isNearCrosshair: false }], trackFrames(3, [HOLE]));
     expect(trackFrames(3, [HOLE], passed).markers.hole).toBeNull();

@@ -1,6 +1,6 @@
 import type { Detection, MarkerKind } from './types';
 import { getGroundDistanceM } from '../geometry/ground';
-import type { Vector3 } from '../geometry/types';
+import type { GroundPoint, Vector3 } from '../geometry/types';
 
 /** The confidence from which a frame counts toward placing a marker. */
 export const MIN_PLACEMENT_CONFIDENCE = 0.6;
@@ -10,6 +10,8 @@ const MAX_MISSED_FRAME_COUNT = 10;
 export const ASSOCIATION_RADIUS_M: Record<MarkerKind, number> = { ball: 0.06, hole: 0.09 };
 /** The position is a running mean of about this many frames, so it follows a settling pose. */
 const POSITION_WINDOW_FRAME_COUNT = 5;
+/** At a slow walk of 0.6 m/s, a crosshair that only passes an object moves 0.48 m in five frames. */
+const MAX_CROSSHAIR_DRIFT_M = 0.38;
 
 /** The detections of one object at one world position. */
 export interface ObjectTrack {
@@ -20,8 +22,10 @@ export interface ObjectTrack {
   readonly detectedFrameCount: number;
   /** Frames since the last detection. */
   readonly missedFrameCount: number;
-  /** Consecutive frames, up to the latest, with a confident detection near the crosshair. */
+  /** Consecutive frames, up to the latest, with a confident detection under a held crosshair. */
   readonly confidentFrameCount: number;
+  /** The ground under the crosshair in the first of those frames. */
+  readonly heldPoint?: GroundPoint;
   /** Frames near the crosshair with a low confidence, or that follow a missed frame. */
   readonly uncertainFrameCount: number;
   /** Frames since the last detection near the crosshair. */
@@ -83,6 +87,7 @@ function addDetection(track: ObjectTrack, detection: Detection): ObjectTrack {
   const isConfident = detection.confidence >= MIN_PLACEMENT_CONFIDENCE;
   const isRunRestarted = track.missedFrameCount > 0;
   const isUncertain = isNearCrosshair && (!isConfident || isRunRestarted);
+  const heldFrameCount = isCrosshairHeld(track, detection) ? track.confidentFrameCount : 0;
   const detectedFrameCount = track.detectedFrameCount + 1;
   const weight = 1 / Math.min(detectedFrameCount, POSITION_WINDOW_FRAME_COUNT);
   return {
@@ -91,10 +96,19 @@ function addDetection(track: ObjectTrack, detection: Detection): ObjectTrack {
     positionSdM: isConfident ? (detection.positionSdM ?? Infinity) : Infinity,
     detectedFrameCount,
     missedFrameCount: 0,
-    confidentFrameCount: isConfident && isNearCrosshair ? track.confidentFrameCount + 1 : 0,
+    confidentFrameCount: isConfident && isNearCrosshair ? heldFrameCount + 1 : 0,
+    heldPoint: heldFrameCount > 0 ? track.heldPoint : detection.crosshairPoint,
     uncertainFrameCount: track.uncertainFrameCount + (isUncertain ? 1 : 0),
     crosshairAgeFrameCount: isNearCrosshair ? 0 : track.crosshairAgeFrameCount + 1,
   };
+}
+
+function isCrosshairHeld({ heldPoint }: ObjectTrack, { crosshairPoint }: Detection): boolean {
+  return (
+    !heldPoint ||
+    !crosshairPoint ||
+    getGroundDistanceM(heldPoint, crosshairPoint) <= MAX_CROSSHAIR_DRIFT_M
+  );
 }
 
 function addMissedFrame(track: ObjectTrack): ObjectTrack {

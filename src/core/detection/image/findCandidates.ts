@@ -1,8 +1,10 @@
+import { checkPerspective } from './checkPerspective';
 import { classifyOutline } from './classifyOutline';
+import { sortByConfidence } from './confidence';
 import { discountLookAlikes, type TracedCandidate } from './discountLookAlikes';
 import { findOutlines, type Search } from './findOutlines';
 import { buildPyramid } from './pyramid';
-import { reconcileCandidates } from './reconcileCandidates';
+import { suppressDuplicates } from './suppressDuplicates';
 import type { Candidate } from './types';
 import type { YCbCrImage } from '../../sensor/types';
 import type { Steps } from '../../steps';
@@ -40,10 +42,18 @@ export function* findCandidates(image: YCbCrImage, search: CandidateSearch): Ste
     const confidence = classifyOutline(pyramid, outline, search.upAngleRad);
     traced.push({ kind, ellipse, contrast, confidence });
   }
-  const candidates = traced
-    .filter(({ confidence }) => confidence >= MIN_CONFIDENCE)
-    .map((candidate) => discountLookAlikes(candidate, traced));
-  return reconcileCandidates(candidates, search.upAngleRad).filter(
-    ({ confidence }) => confidence >= MIN_CONFIDENCE
+  return selectCandidates(traced, search.upAngleRad);
+}
+
+/** Weighs each object against the others in the image. */
+export function selectCandidates(
+  traced: readonly TracedCandidate[],
+  upAngleRad: number
+): Candidate[] {
+  const objects = suppressDuplicates(traced);
+  const discounted = objects.map((candidate) => discountLookAlikes(candidate, objects));
+  const checked = discounted.map((candidate) =>
+    checkPerspective(candidate, discounted, upAngleRad)
   );
+  return sortByConfidence(checked.filter(({ confidence }) => confidence >= MIN_CONFIDENCE));
 }
