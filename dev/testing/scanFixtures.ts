@@ -12,9 +12,9 @@ import {
 import type { Vector3 } from '~/core/geometry/types';
 import type { SensorFrame } from '~/core/sensor/types';
 import { runSteps } from '~/core/steps';
+import { SurfaceEstimator } from '~/core/terrain/SurfaceEstimator';
 import { DEFAULT_CALIBRATION, type SensorCalibration } from '~/core/terrain/calibration';
 import { createKeyframe, type GroundFrame, type Keyframe } from '~/core/terrain/frames/keyframe';
-import { SurfaceEstimator } from '~/core/terrain/SurfaceEstimator';
 import type { SurfaceEstimate } from '~/core/terrain/types';
 
 const WIDTH = 64;

@@ -1,9 +1,9 @@
+import { MeasuredCells } from './MeasuredCells';
 import { FrameTracker } from './frames/FrameTracker';
 import { createKeyframe, type GroundFrame, type Keyframe } from './frames/keyframe';
 import { appendKeyframe } from './frames/pruneKeyframes';
 import { getCameraPosition } from './frames/sampleFrame';
 import { EMPTY_BOUNDS, extendBounds, getBoundsAreaM2, getLatticeOrigin } from './lattice';
-import { MeasuredCells } from './MeasuredCells';
 import { SETTLED_TIME_S } from './sensorModel';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';

@@ -1,6 +1,6 @@
+import { MAX_SCAN_AREA_M2 } from './ScanHistory';
 import { computeCoveragePct, fitCorridorPlane } from './corridor';
 import { sampleGradient, sampleHeight } from './grid';
-import { MAX_SCAN_AREA_M2 } from './ScanHistory';
 import {
   estimateFromFrames,
   fuseFrames,

@@ -1,3 +1,4 @@
+import { ScanHistory } from './ScanHistory';
 import { assessCorridor } from './assessCorridor';
 import { getScanBiasPrior, type BiasMeasurement, type SensorCalibration } from './calibration';
 import { createEmptyState, fitSurface, type SurfaceFit, type SurfaceState } from './fit/fitSurface';
@@ -6,7 +7,6 @@ import { focusOnLine, getKeyframeBudget } from './focusOnLine';
 import type { Keyframe } from './frames/keyframe';
 import { hasOpposedViews, measureBiases } from './measureBiases';
 import { renderFit, renderFocusedFit, type RenderedFit } from './renderFit';
-import { ScanHistory } from './ScanHistory';
 import { SETTLED_TIME_S } from './sensorModel';
 import type { GroundLine, SurfaceEstimate, TerrainGrid } from './types';
 import type { SensorFrame } from '../sensor/types';

@@ -1,8 +1,8 @@
+import { PlaneFit } from './PlaneFit';
+import { getCellIndex } from './grid';
+import type { TerrainGrid } from './types';
 import { createPuttFrame } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
-import { getCellIndex } from './grid';
-import { PlaneFit } from './PlaneFit';
-import type { TerrainGrid } from './types';
 
 export const CORRIDOR_WIDTH_M = 0.5;
 export const MIN_COVERAGE_PCT = 70;

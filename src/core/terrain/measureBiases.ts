@@ -1,10 +1,10 @@
-import { isDoubtful } from './fit/keyframeFit';
 import type { BiasMeasurement, SensorCalibration } from './calibration';
+import type { Steps } from '../steps';
 import type { SurfaceFit } from './fit/fitSurface';
+import { isDoubtful } from './fit/keyframeFit';
 import { estimateBiases } from './fit/uncertainty';
 import { forEachInSteps } from './forEachInSteps';
 import type { Keyframe } from './frames/keyframe';
-import type { Steps } from '../steps';
 
 const SECTOR_COUNT = 8;
 /** Two square metres. */

@@ -1,6 +1,6 @@
-import type { Ray, Vector3 } from '../geometry/types';
 import { sampleHeight } from './grid';
 import type { TerrainGrid } from './types';
+import type { Ray, Vector3 } from '../geometry/types';
 
 /** Exceeds the diagonal of the largest scan. */
 const MAX_RAY_LENGTH_M = 100;

@@ -1,7 +1,7 @@
+import type { ScanHistory } from './ScanHistory';
 import { getCorrectedHeightM } from './fit/errorModel';
 import type { SurfaceFit } from './fit/fitSurface';
 import { renderGrid, updateGrid, type GridSource } from './renderGrid';
-import type { ScanHistory } from './ScanHistory';
 import type { TerrainGrid } from './types';
 import { computeMean, computeMedian } from '../statistics';
 import type { Steps } from '../steps';

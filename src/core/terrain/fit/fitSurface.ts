@@ -1,18 +1,18 @@
+import { collectNodes, SurfaceSystem } from './SurfaceSystem';
 import { createErrorModel, getCorrectedHeightM, getKeyframeTerms } from './errorModel';
-import { assessKeyframes, getTiltScale, type KeyframeFit } from './keyframeFit';
 import { solveJointSystem, type JointSystem } from './jointSystem';
+import { assessKeyframes, getTiltScale, type KeyframeFit } from './keyframeFit';
 import { estimateNoiseScales, type NoiseScales } from './noiseScales';
 import { addKeyframe, addPatch, type KeyframeBlock } from './observations';
 import { getPatchWeights } from './residuals';
 import { factorCholesky } from './skyline';
 import { addSmoothnessPrior, INITIAL_ROUGHNESS_M2, updateRoughness } from './smoothness';
-import { collectNodes, SurfaceSystem } from './SurfaceSystem';
 import type { SensorCalibration } from '../calibration';
+import { forEachInSteps } from '../forEachInSteps';
 import type { Keyframe } from '../frames/keyframe';
 import { mergePatch, type PatchesBySpan } from '../frames/patch';
 import { NODE_COUNT } from '../lattice';
 
-import { forEachInSteps } from '../forEachInSteps';
 import type { Steps } from '~/core/steps';
 
 /** Frames of an earlier epoch only fill ground that no later frame saw. */

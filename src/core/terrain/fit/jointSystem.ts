@@ -1,8 +1,8 @@
+import type { SurfaceSystem } from './SurfaceSystem';
 import { addScaled, computeDotProduct, solveConjugateGradient } from './conjugateGradient';
 import { mapSourcesToTerms, mapTermsToSources, TERM_COUNT, type ErrorModel } from './errorModel';
 import type { KeyframeBlock } from './observations';
 import { solveCholesky } from './skyline';
-import type { SurfaceSystem } from './SurfaceSystem';
 
 import type { Steps } from '~/core/steps';
 

@@ -6,10 +6,10 @@ import {
   type ErrorModel,
 } from './errorModel';
 import { measureResiduals, type PatchResiduals } from './residuals';
+import { computeMeanPoint } from '../computeMeanPoint';
 import { forEachInSteps } from '../forEachInSteps';
 import type { Keyframe } from '../frames/keyframe';
 
-import { computeMeanPoint } from '../computeMeanPoint';
 import { getGroundDistanceM } from '~/core/geometry/ground';
 import type { GroundPoint } from '~/core/geometry/types';
 import { computeMedian } from '~/core/statistics';

@@ -1,5 +1,5 @@
-import { getCorrectedHeightM, TERM_COUNT } from './errorModel';
 import type { SurfaceSystem } from './SurfaceSystem';
+import { getCorrectedHeightM, TERM_COUNT } from './errorModel';
 import type { Patch } from '../frames/patch';
 import { LATTICE_SIZE, NODES_PER_SPAN, SPAN_NODE_OFFSETS } from '../lattice';
 import { writeBasis } from '../spline';

@@ -7,15 +7,15 @@ const BASE_THIRD_DIFFERENCE_SD_M = 0.0018;
  * The previous fit's third differences widen the prior, as on a tier. That fit shrank the small
  * ones most, so the gain on their square falls from the first value to the second as they grow.
  */
-const SMOOTH_ROUGHNESS_GAIN = 12;
-const ROUGH_ROUGHNESS_GAIN = 3;
+const SMOOTH_ROUGHNESS_GAIN = 20;
+const ROUGH_ROUGHNESS_GAIN = 6;
 const GAIN_TRANSITION_M = 0.002;
 /**
  * New ground counts as rough, and each fit keeps at least a share of the previous roughness. A prior
  * that tightens before the ground was seen from close by is slow to admit a tier.
  */
 export const INITIAL_ROUGHNESS_M2 = 0.008 ** 2;
-const ROUGHNESS_RETENTION = 0.4;
+const ROUGHNESS_RETENTION = 0.6;
 /** A weak prior on curvature, which keeps the surface from curling where the data ends. */
 const SECOND_DIFFERENCE_SD_RATIO = 10;
 /** Keeps the matrix positive definite when the data fixes no plane. Too weak to bias a slope. */

@@ -1,10 +1,10 @@
+import { createRandom } from '../../../../dev/simulation/random';
 import {
   estimateFromFrames,
   renderFrame,
   renderWalk,
   tiltPose,
 } from '../../../../dev/testing/scanFixtures';
-import { createRandom } from '../../../../dev/simulation/random';
 import { DEFAULT_CALIBRATION } from '../calibration';
 import { GRAVITY_TILT_SD } from '../sensorModel';
 import type { SurfaceEstimate } from '../types';

@@ -1,5 +1,5 @@
-import { measureRiseM } from './compareGround';
 import { JumpDetector } from './JumpDetector';
+import { measureRiseM } from './compareGround';
 import type { GroundFrame } from './keyframe';
 import { getCameraPosition, sampleFrame, type FrameSamples } from './sampleFrame';
 import { getMeanHeightM, selectGround, type Ground } from './selectGround';

@@ -1,8 +1,8 @@
 import { mergePatch, type Patch, type PatchesBySpan } from './patch';
+import { computeMeanPoint } from '../computeMeanPoint';
 import { EMPTY_BOUNDS, extendBounds, type LatticeBounds } from '../lattice';
 import { DEPTH_NOISE_TIME_S, getEffectiveCount, SETTLING_TIME_S } from '../sensorModel';
 
-import { computeMeanPoint } from '../computeMeanPoint';
 
 import type { GroundPoint } from '~/core/geometry/types';
 import { computeMean } from '~/core/statistics';
