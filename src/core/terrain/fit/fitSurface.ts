@@ -19,7 +19,7 @@ import type { Steps } from '~/core/steps';
 const EARLIER_EPOCH_WEIGHT = 0.01;
 /** Batch sizes that take about 5 ms on Hermes. */
 const KEYFRAMES_PER_STEP = 5;
-const NODES_PER_STEP = 200;
+const NODES_PER_STEP = 120;
 
 /** What one fit hands to the next. Nothing in it changes afterwards. */
 export interface SurfaceState {

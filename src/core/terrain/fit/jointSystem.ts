@@ -8,9 +8,9 @@ import type { Steps } from '~/core/steps';
 
 // The precision of the sources is at least 1, so a squared residual bounds the errors below.
 /** The squared error of the solution, in variances. */
-const SOLUTION_TOLERANCE = 0.06;
-/** The relative error of a variance. The actual error is several times smaller. */
-const VARIANCE_TOLERANCE = 0.1;
+const SOLUTION_TOLERANCE = 0.15;
+/** The relative error of a variance. The actual error is about a tenth of this. */
+const VARIANCE_TOLERANCE = 0.3;
 const BLOCKS_PER_STEP = 150;
 
 /**

@@ -48,6 +48,7 @@ function createStencils(order: number): Stencil[] {
 
 const THIRD_DIFFERENCES = createStencils(3);
 const SECOND_DIFFERENCES = createStencils(2);
+const [IDENTITY] = createStencils(0);
 const NEIGHBOR_OFFSETS = [-1, 0, 1].flatMap((row) =>
   [-1, 0, 1].map((column) => row * LATTICE_SIZE + column)
 );
@@ -133,5 +134,5 @@ export function addSmoothnessPrior(
     node,
     SECOND_DIFFERENCE_SD_RATIO ** 2 * varianceM2
   );
-  system.addEquation(node, [0], [1], 0, 1 / NODE_CHANGE_SD_M ** 2);
+  system.addEquation(node, IDENTITY.offsets, IDENTITY.factors, 0, 1 / NODE_CHANGE_SD_M ** 2);
 }
