@@ -11,8 +11,8 @@ export interface Computation {
   readonly id: number;
   readonly markers: PlacedMarkers;
   readonly outcome: ReadOutcome;
-  /** Where the aim line passes the hole. Null when there is no line. */
-  readonly aimPoint: Vector3 | null;
+  /** The positions of the aim marker and the pace marker. Null when there is no line. */
+  readonly labelPoints: { readonly aim: Vector3; readonly pace: Vector3 } | null;
   /** True once the read is saved or submitted: more scanning no longer changes it. */
   readonly isFrozen: boolean;
   /** False once the scan was reset: the numbers hold, but the line has no place on the grass. */

@@ -20,7 +20,9 @@ export function useMarkerLabels(): void {
           }
           const text = marker.isPlaced ? `✓ ${t(`scan.${kind}`)}` : t(`scan.${kind}Uncertain`);
           const color = marker.isPlaced ? colors.primary : colors.muted;
-          return [{ text, color, position: marker.position, placement: 'above' }];
+          // An uncertain marker is under the crosshair, whose top tick would cross the label.
+          const placement = marker.isPlaced ? 'above' : 'right';
+          return [{ text, color, position: marker.position, placement }];
         }),
       [markers, t]
     )

@@ -5,33 +5,57 @@ import { useFormat } from '../useFormat';
 import { useArLabels, type ArLabel } from './useArLabels';
 
 import { useScan } from '~/contexts/ScanContext';
-import type { AimTrial } from '~/core/putt/types';
+import type { AimTrial, ReadResult } from '~/core/putt/types';
 import { getAnchoredRead } from '~/core/scan/scanState';
 import { colors } from '~/theme';
 
-/** Labels the aim marker and the golfer's own line, on opposite sides so that they never overlap. */
+/** Between these ratios of flat roll to distance, the pace label would cover the aim label. */
+const MIN_LONG_PACE_RATIO = 1.15;
+const MAX_SHORT_PACE_RATIO = 0.75;
+
+type Placement = ArLabel['placement'];
+
+function getPacePlacement(result: ReadResult, aimPlacement: Placement): Placement | null {
+  const paceRatio = result.flatRollDistanceM / result.distanceM;
+  if (paceRatio >= MIN_LONG_PACE_RATIO) {
+    return 'above';
+  }
+  return paceRatio <= MAX_SHORT_PACE_RATIO ? aimPlacement : null;
+}
+
+/** Labels the aim marker, the pace marker and the golfer's own line, so that none overlap. */
 export function useReadLabels(aimTrial: AimTrial | null): void {
   const { t } = useTranslation();
   const format = useFormat();
   const { state } = useScan();
   const read = getAnchoredRead(state);
-  const aimPoint = state.computation?.aimPoint;
+  const labelPoints = state.computation?.labelPoints;
 
   useArLabels(
     useMemo(() => {
-      if (!read || !aimPoint) {
+      if (!read || !labelPoints) {
         return [];
       }
       const { aimOffsetCm } = read.result;
       const isAimLeft = aimOffsetCm < 0;
+      const aimPlacement = isAimLeft ? 'left' : 'right';
+      const pacePlacement = getPacePlacement(read.result, aimPlacement);
       const labels: ArLabel[] = [
         {
           text: format.aim(aimOffsetCm),
           color: colors.aim,
-          position: aimPoint,
-          placement: isAimLeft ? 'left' : 'right',
+          position: labelPoints.aim,
+          placement: aimPlacement,
         },
       ];
+      if (pacePlacement !== null) {
+        labels.push({
+          text: t('read.pace'),
+          color: colors.primary,
+          position: labelPoints.pace,
+          placement: pacePlacement,
+        });
+      }
       if (aimTrial !== null) {
         const position = aimTrial.pathPoints[Math.floor(aimTrial.pathPoints.length / 2)];
         labels.push({
@@ -42,6 +66,6 @@ export function useReadLabels(aimTrial: AimTrial | null): void {
         });
       }
       return labels;
-    }, [aimPoint, aimTrial, format, read, t])
+    }, [aimTrial, format, labelPoints, read, t])
   );
 }

@@ -2,7 +2,7 @@ import { runStepsCooperatively } from '../runStepsCooperatively';
 import type { ScanStore } from './scanStore';
 import type { DepthScanner } from '../scanner/DepthScanner';
 
-import { getAimPoint } from '~/core/overlay/getAimPoint';
+import { getAimPoint, getPacePoint } from '~/core/overlay/getAimPoint';
 import { computeRead } from '~/core/putt/computeRead';
 import { shouldReplaceOutcome } from '~/core/scan/refinement';
 import type { Computation, PlacedMarkers } from '~/core/scan/scanState';
@@ -17,7 +17,7 @@ interface ReadInput {
   readonly stimp: number;
 }
 
-interface Solution extends Pick<Computation, 'outcome' | 'aimPoint'> {
+interface Solution extends Pick<Computation, 'outcome' | 'labelPoints'> {
   readonly input: ReadInput;
 }
 
@@ -25,7 +25,7 @@ interface Solution extends Pick<Computation, 'outcome' | 'aimPoint'> {
 const UNUSABLE_SCAN = {
   input: null,
   outcome: { status: 'inconsistentScan', isSteepTerrain: false },
-  aimPoint: null,
+  labelPoints: null,
 } as const;
 
 function logSolverError(error: unknown): null {
@@ -38,8 +38,12 @@ async function solveRead(input: ReadInput): Promise<Solution> {
   const outcome = await runStepsCooperatively(
     computeRead({ surface, ball: markers.ball.position, hole: markers.hole.position, stimp })
   );
-  const aimPoint = outcome.status === 'ok' ? getAimPoint(surface.grid, outcome.read) : null;
-  return { input, outcome, aimPoint };
+  const read = outcome.status === 'ok' ? outcome.read : null;
+  const labelPoints = read && {
+    aim: getAimPoint(surface.grid, read),
+    pace: getPacePoint(surface.grid, read),
+  };
+  return { input, outcome, labelPoints };
 }
 
 /**
@@ -87,8 +91,8 @@ export class ReadComputer {
     this.earliestRefinementMs = Date.now() + REFINEMENT_REST_RATIO * (Date.now() - startMs);
     const shown = this.getRefinableComputation();
     if (solution && shown && shouldReplaceOutcome(shown.outcome, solution.outcome)) {
-      const { input, outcome, aimPoint } = solution;
-      this.publish(input, { ...shown, outcome, aimPoint });
+      const { input, outcome, labelPoints } = solution;
+      this.publish(input, { ...shown, outcome, labelPoints });
     }
   }
 
@@ -116,7 +120,10 @@ export class ReadComputer {
     markers: PlacedMarkers,
     stimp: number
   ): Promise<Solution | null> {
-    const surface = await this.scanner.estimateSurface();
+    const surface = await this.scanner.estimateSurface({
+      ball: markers.ball.position,
+      hole: markers.hole.position,
+    });
     return surface && solveRead({ surface, markers, stimp });
   }
 
@@ -129,10 +136,10 @@ export class ReadComputer {
     if (id !== this.newestRequestId) {
       return;
     }
-    const { input, outcome, aimPoint } = solution ?? UNUSABLE_SCAN;
+    const { input, outcome, labelPoints } = solution ?? UNUSABLE_SCAN;
     const isAnchored = this.store.getState().computation?.isAnchored ?? true;
     this.earliestRefinementMs = 0;
-    this.publish(input, { id, markers, outcome, aimPoint, isFrozen: false, isAnchored });
+    this.publish(input, { id, markers, outcome, labelPoints, isFrozen: false, isAnchored });
   }
 
   private getRefinableComputation(): Computation | null {
