@@ -26,7 +26,7 @@ export interface Scenario {
 
 const POSE_X_INDEX = 12;
 /** The sensor's time near the end of the default walk. */
-const POSE_JUMP_TIME_S = 20.3;
+const POSE_JUMP_TIME_S = 19.3;
 const SHORT_RANGE_M = 2;
 
 /** Shifts the reported pose 1 m sideways, too late for the putt to be scanned again. */

@@ -1,4 +1,4 @@
-import { recordClip, scanAndCompute } from './steps';
+import { recordClip, scanAndCompute, startRecording } from './steps';
 import type { Flow } from './types';
 
 export const CLIP_FLOWS: readonly Flow[] = [
@@ -17,8 +17,7 @@ export const CLIP_FLOWS: readonly Flow[] = [
         name: 'recording',
         async enter(app) {
           await app.press('common.close');
-          await app.press('recording.record', 'switch');
-          await app.page.getByRole('timer').waitFor();
+          await startRecording(app);
         },
       },
       {

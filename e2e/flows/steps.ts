@@ -49,10 +49,15 @@ export async function scanAndCompute(
   await app.press('scan.compute');
 }
 
-export async function recordClip(app: AppPage): Promise<void> {
+/** Resolves once the running recording is long enough to hold frames. */
+export async function startRecording(app: AppPage): Promise<void> {
   await app.press('recording.record', 'switch');
   await app.page.getByRole('timer').waitFor();
   await app.page.waitForTimeout(CLIP_DURATION_MS);
+}
+
+export async function recordClip(app: AppPage): Promise<void> {
+  await startRecording(app);
   await app.press('recording.record', 'switch');
   await app.waitForText('recording.saved');
 }
