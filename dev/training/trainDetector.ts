@@ -9,7 +9,7 @@ import { runCommand } from '../tools/command';
 
 import type { MarkerKind } from '~/core/detection/types';
 
-const IMAGE_COUNT = 12_000;
+const IMAGE_COUNT = 16_000;
 const BATCH_COUNT = 9000;
 const PROGRESS_INTERVAL = 1000;
 const WEIGHT_DECIMAL_COUNT = 3;

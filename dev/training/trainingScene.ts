@@ -1,3 +1,4 @@
+import { createClutter, createMatEdge } from './clutter';
 import { COLORS } from '../simulation/color/colorRanges';
 import {
   createCameraResponse,
@@ -6,19 +7,18 @@ import {
   createRoughTurf,
 } from '../simulation/color/conditions';
 import { createDistractor, createPerson, createPutter } from '../simulation/color/distractors';
-import { drawAngleRad, drawChoice, drawColor, drawInteger } from '../simulation/color/randomValues';
 import { projectPoint } from '../simulation/color/frameBuffer';
+import { drawAngleRad, drawChoice, drawColor, drawInteger } from '../simulation/color/randomValues';
 import type { CameraResponse, PlacedModel, Stage, View } from '../simulation/color/stage';
 import { createBall, createHole } from '../simulation/color/targets';
 import type { Random } from '../simulation/random';
-import { createClutter, createMatEdge } from './clutter';
 
 import { getWorldRay } from '~/core/detection/localGround';
-import { clamp } from '~/core/statistics';
 import { RADIUS_M } from '~/core/detection/objectRadii';
 import type { MarkerKind } from '~/core/detection/types';
 import { getGroundDistanceM } from '~/core/geometry/ground';
 import type { GroundPoint, Vector3 } from '~/core/geometry/types';
+import { clamp } from '~/core/statistics';
 
 /** A ball or a hole in the image. */
 export interface Label {
@@ -34,6 +34,7 @@ export interface TrainingScene {
   readonly stage: Stage;
   readonly view: View;
   readonly response: CameraResponse;
+  /** One for each of the last models of `stage`. */
   readonly labels: readonly Label[];
 }
 

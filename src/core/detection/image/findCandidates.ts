@@ -37,10 +37,12 @@ export function* findCandidates(image: YCbCrImage, search: CandidateSearch): Ste
   const pyramid = buildPyramid(image, Math.max(...search.cellSizes));
   const traced: TracedCandidate[] = [];
   for (const outline of yield* findOutlines(pyramid, search)) {
-    yield;
     const { kind, ellipse, contrast } = outline;
-    const confidence = classifyOutline(pyramid, outline, search.upAngleRad);
-    traced.push({ kind, ellipse, contrast, confidence });
+    if (ellipse.x >= 0 && ellipse.y >= 0 && ellipse.x < image.width && ellipse.y < image.height) {
+      yield;
+      const confidence = classifyOutline(pyramid, outline, search.upAngleRad);
+      traced.push({ kind, ellipse, contrast, confidence });
+    }
   }
   return selectCandidates(traced, search.upAngleRad);
 }

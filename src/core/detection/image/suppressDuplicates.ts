@@ -8,11 +8,17 @@ const MAX_BALL_TO_CUP_RATIO = 0.5;
 const MAX_BALL_TO_MINOR_AXIS_RATIO = 0.66;
 /** In a smaller ellipse, blur makes those two cases alike, and the second is far more common. */
 const MIN_CUP_RADIUS_PX = 10;
+/** A ball and its shadow often pass for a cup, but a cup rarely passes for a ball this well. */
+const MIN_PREFERRED_BALL_CONFIDENCE = 0.8;
 
-/** Keeps the most confident candidate of each object. */
+/** Keeps one candidate per object: a confident ball, or else the most confident one. */
 export function suppressDuplicates<Item extends Candidate>(candidates: readonly Item[]): Item[] {
   const objects: Item[] = [];
-  for (const candidate of sortByConfidence(candidates)) {
+  const sorted = sortByConfidence(candidates);
+  const preferred = sorted.filter(
+    ({ kind, confidence }) => kind === 'ball' && confidence >= MIN_PREFERRED_BALL_CONFIDENCE
+  );
+  for (const candidate of new Set([...preferred, ...sorted])) {
     if (!objects.some((other) => isSameObject(candidate, other))) {
       objects.push(candidate);
     }
