@@ -3,6 +3,7 @@ import { toCanvas } from 'html-to-image';
 
 import { AR_CANVAS_ID } from './controls';
 import { createContext2d } from './rendering/canvas';
+import type { Scenario } from './scenarios';
 
 import { MAX_CLIP_DURATION_S } from '~/services/ScreenRecorder';
 import type { RecorderStartResult, Recording, ScreenRecorder } from '~/services/ScreenRecorder';
@@ -45,17 +46,21 @@ export class CanvasRecorder implements ScreenRecorder {
   private readonly events = new EventEmitter<{ autoStop: [Recording | null] }>();
   private finishRecording: (() => Promise<Recording | null>) | null = null;
 
-  constructor(private readonly diskFullAfterS = Infinity) {}
+  constructor(private readonly scenario: Scenario) {}
 
   async start(maxS = MAX_CLIP_DURATION_S): Promise<RecorderStartResult> {
+    const { isRecordingRefused, diskFullAfterS = Infinity } = this.scenario;
+    if (isRecordingRefused) {
+      return 'consentRefused';
+    }
     const stopCapture = await startCapture();
     const startedAtMs = performance.now();
-    const limitS = Math.min(maxS, this.diskFullAfterS);
+    const limitS = Math.min(maxS, diskFullAfterS);
     const timeoutId = setTimeout(() => this.stopAutomatically(), 1000 * limitS);
     this.finishRecording = async () => {
       clearTimeout(timeoutId);
       const durationS = Math.min(limitS, (performance.now() - startedAtMs) / 1000);
-      const diskFull = durationS >= this.diskFullAfterS;
+      const diskFull = durationS >= diskFullAfterS;
       const video = await stopCapture();
       return video.size > 0 ? { fileUri: URL.createObjectURL(video), durationS, diskFull } : null;
     };

@@ -14,7 +14,7 @@ export async function createPreviewServices(scenario: Scenario): Promise<AppServ
   fakes.photoLibrary.saveResult = scenario.isPhotoAccessDenied ? 'denied' : 'saved';
 
   const storage = await createPreviewStorage(scenario, fakes.createId);
-  const recorder = new CanvasRecorder(scenario.diskFullAfterS);
+  const recorder = new CanvasRecorder(scenario);
   // A visit to the system settings ends with camera access allowed.
   const lifecycle = createBrowserLifecycle(() => (fakes.cameraPermission.status = 'granted'));
   lifecycle.onBackground(() => recorder.stopAutomatically());

@@ -7,6 +7,7 @@ import { createDefaultSettings } from '~/core/settings/settings';
 import { keyValueStorage as asyncStorage } from '~/services/device/keyValueStorage';
 import type { AppStorage } from '~/services/storage/AppStorage';
 import { createAppStorage } from '~/services/storage/createAppStorage';
+import { SETTINGS_KEY } from '~/services/storage/keys';
 
 const SAMPLE_SEED = 1;
 
@@ -31,5 +32,6 @@ export async function createPreviewStorage(
     await storage.sessions.save(record);
   }
   memory.shouldFailWrite = () => scenario.isStorageFailing ?? false;
+  memory.shouldFailRead = (key) => key !== SETTINGS_KEY && (scenario.isStorageUnreadable ?? false);
   return storage;
 }

@@ -21,6 +21,8 @@ export interface Scenario {
   readonly maxDetectionConfidence?: number;
   readonly diskFullAfterS?: number;
   readonly isStorageFailing?: boolean;
+  readonly isStorageUnreadable?: boolean;
+  readonly isRecordingRefused?: boolean;
   readonly isPhotoAccessDenied?: boolean;
 }
 
@@ -93,6 +95,8 @@ export const SCENARIOS = {
     sampleSessionCount: 3,
     isStorageFailing: true,
   },
+  'storage-unreadable': { description: 'Sessions cannot be loaded.', isStorageUnreadable: true },
+  'recording-refused': { description: 'Recording consent is refused.', isRecordingRefused: true },
   'photos-denied': { description: 'Photo access is refused.', isPhotoAccessDenied: true },
 } as const satisfies Record<string, Scenario>;
 

@@ -33,6 +33,19 @@ export const CLIP_FLOWS: readonly Flow[] = [
     ],
   },
   {
+    scenario: 'recording-refused',
+    steps: [
+      {
+        name: 'recording-refused',
+        enter: scanAndCompute,
+        async refresh(app) {
+          await app.press('recording.record', 'switch');
+          await app.waitForText('recording.consentRefused');
+        },
+      },
+    ],
+  },
+  {
     scenario: 'disk-full',
     steps: [
       {

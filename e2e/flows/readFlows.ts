@@ -4,6 +4,9 @@ import type { AppPage } from '../AppPage';
 
 import { SCORE_DIMENSIONS } from '~/core/practice/scoreAttempt';
 
+/** Longer than the time for which a newly shown form ignores Submit. */
+const SUBMIT_WAIT_MS = 500;
+
 async function typeGuess(app: AppPage): Promise<void> {
   const guess = {
     distance: '4',
@@ -17,6 +20,12 @@ async function typeGuess(app: AppPage): Promise<void> {
   }
   await app.page.keyboard.press('Tab');
   await app.press('myRead.directions.left', 'radio');
+}
+
+async function submitGuess(app: AppPage): Promise<void> {
+  await app.findControl('myRead.submit').waitFor();
+  await app.page.waitForTimeout(SUBMIT_WAIT_MS);
+  await app.press('myRead.submit');
 }
 
 export const READ_FLOWS: readonly Flow[] = [
@@ -84,12 +93,15 @@ export const READ_FLOWS: readonly Flow[] = [
         name: 'my-read-invalid',
         async enter(app) {
           await app.findControl('myRead.fields.distance', 'textbox').fill('99');
-          await app.press('myRead.submit');
+          await submitGuess(app);
         },
       },
       { name: 'my-read-end', enter: typeGuess, refresh: (app) => app.scrollToEnd() },
       createTextStep('my-read-look-again', 'myRead.lookAgainHint', 'myRead.lookAgain'),
-      createPressStep('comparison', 'myRead.resume', 'myRead.submit'),
+      {
+        name: 'comparison',
+        enter: (app) => app.press('myRead.resume').then(() => submitGuess(app)),
+      },
       createScrollStep('comparison-end'),
       createPressStep('comparison-on-green', 'result.seeOnGreen'),
       createPressStep('comparison-discard', 'scan.rescan'),

@@ -57,6 +57,14 @@ export const TAB_FLOWS: readonly Flow[] = [
     ],
   },
   {
+    scenario: 'storage-unreadable',
+    steps: [
+      createTextStep('home-load-failed', 'home.tagline'),
+      createTabStep('history-load-failed', 'tabs.history'),
+      createTabStep('progress-load-failed', 'tabs.progress'),
+    ],
+  },
+  {
     scenario: 'storage-failing',
     steps: [
       {

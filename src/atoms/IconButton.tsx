@@ -10,7 +10,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'disabled'> 
   readonly icon: IconName;
   /** The accessibility label. */
   readonly label: string;
-  readonly variant?: 'plain' | 'raised' | 'hud';
+  readonly variant?: 'plain' | 'raised' | 'outline' | 'hud';
   readonly color?: ColorName;
   readonly isSelected?: boolean;
   readonly isDisabled?: boolean;
@@ -47,6 +47,7 @@ export function IconButton({
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.control },
   raised: { backgroundColor: colors.raised },
+  outline: { borderWidth: 1, borderColor: colors.secondary },
   hud: { backgroundColor: colors.hud, borderWidth: 1, borderColor: colors.border },
   selected: { borderColor: colors.secondary },
   disabled: { opacity: 0.4 },

@@ -18,8 +18,8 @@ interface ToggleProps {
   readonly onChange: (isOn: boolean) => void;
   readonly tone?: 'primary' | 'danger';
   readonly isDisabled?: boolean;
-  /** Defaults to `label`. */
-  readonly accessibilityLabel?: string;
+  /** Puts a small label under the switch. */
+  readonly isCompact?: boolean;
 }
 
 export function Toggle({
@@ -28,17 +28,17 @@ export function Toggle({
   onChange,
   tone = 'primary',
   isDisabled,
-  accessibilityLabel = label,
+  isCompact,
 }: ToggleProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
     <Touchable
       role="switch"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isOn}
       disabled={isDisabled}
       onPress={() => onChange(!isOn)}
-      style={[styles.row, isDisabled && styles.disabled]}>
+      style={[isCompact ? styles.column : styles.row, isDisabled && styles.disabled]}>
       {/* ToggleSwitch has no accessibility role, so it only draws and the row takes the press. */}
       <View aria-hidden style={styles.switch}>
         <ToggleSwitch
@@ -52,7 +52,7 @@ export function Toggle({
           trackOffStyle={styles.track}
         />
       </View>
-      <AppText variant="label" style={styles.label}>
+      <AppText variant={isCompact ? 'micro' : 'label'} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -61,6 +61,7 @@ export function Toggle({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   switch: { pointerEvents: 'none' },
   track: { height: 26 },
   label: { flexShrink: 1 },

@@ -15,7 +15,6 @@ interface ConfirmDialogProps {
   readonly body: string;
   readonly confirmLabel: string;
   readonly cancelLabel?: string;
-  readonly isBusy?: boolean;
   readonly onConfirm: () => void;
   readonly onCancel: () => void;
 }
@@ -27,7 +26,6 @@ export function ConfirmDialog({
   body,
   confirmLabel,
   cancelLabel,
-  isBusy,
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactNode {
@@ -44,7 +42,6 @@ export function ConfirmDialog({
         <Button
           variant="danger"
           label={confirmLabel}
-          isBusy={isBusy}
           // The dialog stays on screen while it fades out, where a double tap could reach it.
           onPress={() => isVisible && onConfirm()}
         />

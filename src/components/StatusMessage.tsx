@@ -15,7 +15,7 @@ export interface StatusMessageProps {
   readonly icon: IconName;
   readonly title: string;
   readonly body?: string;
-  readonly tone?: 'primary' | 'warning' | 'danger';
+  readonly tone?: 'primary' | 'warning';
   /** A smaller ring, for use inside a panel. */
   readonly isCompact?: boolean;
   /** The actions that lead out of this state. */

@@ -3,14 +3,10 @@ import type { ReactNode } from 'react';
 import { Screen } from './Screen';
 import { StatusMessage, type StatusMessageProps } from './StatusMessage';
 
-interface StatusScreenProps extends StatusMessageProps {
-  readonly header?: ReactNode;
-}
-
 /** A `StatusMessage` that fills the screen, with its actions at the bottom. */
-export function StatusScreen({ header, children, ...messageProps }: StatusScreenProps): ReactNode {
+export function StatusScreen({ children, ...messageProps }: StatusMessageProps): ReactNode {
   return (
-    <Screen header={header} footer={children}>
+    <Screen footer={children}>
       <StatusMessage {...messageProps} />
     </Screen>
   );

@@ -11,7 +11,10 @@ const PANEL_PADDING = spacing.md;
 const GAP = spacing.xl;
 const EDGE_MARGIN = spacing.sm;
 
-/** `context` is scaled to points, and `size` is the view's size in points. */
+/**
+ * `context` is scaled to points, and `size` is the view's size in points. A side label that
+ * does not fit goes above its point, as on the phones.
+ */
 export function drawLabel(
   context: CanvasRenderingContext2D,
   size: { readonly width: number; readonly height: number },
@@ -27,12 +30,11 @@ export function drawLabel(
 
   context.font = `${FONT_SIZE}px "${label.fontFamily ?? 'system-ui'}", sans-serif`;
   const width = context.measureText(label.text).width + 2 * PANEL_PADDING;
-  const [preferredLeft, top] = {
-    above: [x - width / 2, y - GAP - PANEL_HEIGHT],
-    left: [x - GAP - width, y - PANEL_HEIGHT / 2],
-    right: [x + GAP, y - PANEL_HEIGHT / 2],
-  }[label.placement];
-  const left = clamp(preferredLeft, EDGE_MARGIN, size.width - EDGE_MARGIN - width);
+  const maxLeft = size.width - EDGE_MARGIN - width;
+  const sideLeft = label.placement === 'left' ? x - GAP - width : x + GAP;
+  const isAtSide = label.placement !== 'above' && sideLeft >= EDGE_MARGIN && sideLeft <= maxLeft;
+  const left = isAtSide ? sideLeft : clamp(x - width / 2, EDGE_MARGIN, maxLeft);
+  const top = isAtSide ? y - PANEL_HEIGHT / 2 : y - GAP - PANEL_HEIGHT;
 
   context.fillStyle = colors.hud;
   context.beginPath();

@@ -12,11 +12,7 @@ const CROSSHAIR_PATH =
 export function Crosshair(): ReactNode {
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.center]}>
-      <Svg
-        width={SIZE}
-        height={SIZE}
-        viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}
-        fill="none">
+      <Svg width={SIZE} height={SIZE} viewBox={`${-SIZE / 2} ${-SIZE / 2} ${SIZE} ${SIZE}`}>
         <Path
           d={CROSSHAIR_PATH}
           fill="none"

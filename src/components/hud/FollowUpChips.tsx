@@ -11,11 +11,13 @@ import { spacing } from '~/theme';
 
 interface FollowUpChipsProps {
   readonly session: ReadSession;
+  /** Hides the label chip: iOS cannot present the clip's sheet over the label's. */
+  readonly isRecording?: boolean;
   readonly onNextPutt: () => void;
 }
 
 /** What can follow a read: a label, once it is saved, and the next putt. */
-export function FollowUpChips({ session, onNextPutt }: FollowUpChipsProps): ReactNode {
+export function FollowUpChips({ session, isRecording, onNextPutt }: FollowUpChipsProps): ReactNode {
   const { t } = useTranslation();
   const [isLabelSheetVisible, setIsLabelSheetVisible] = useState(false);
   const labelSaver = useSingleFlight(async (label: string | null) => {
@@ -27,7 +29,7 @@ export function FollowUpChips({ session, onNextPutt }: FollowUpChipsProps): Reac
   return (
     <View style={styles.row}>
       <HudChip icon="golf-tee" label={t('result.nextPutt')} onPress={onNextPutt} />
-      {session.isSaved && (
+      {session.isSaved && !isRecording && (
         <HudChip
           icon="tag-outline"
           label={session.record?.session.label ?? t('result.addLabel')}

@@ -21,11 +21,11 @@ export function RecordingTimer(): ReactNode {
 
   useEffect(() => {
     const startMs = Date.now();
-    const timer = setInterval(
+    const intervalId = setInterval(
       () => setElapsedS(Math.min(MAX_CLIP_DURATION_S, Math.floor((Date.now() - startMs) / 1000))),
       TICK_INTERVAL_MS
     );
-    return () => clearInterval(timer);
+    return () => clearInterval(intervalId);
   }, []);
 
   const elapsed = formatClock(elapsedS);

@@ -11,28 +11,19 @@ import { useFormat } from '~/hooks/useFormat';
 import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
-/** The rows of the grid, by its column count. */
-const GRID_ROWS = {
-  1: [
-    ['distance'],
-    ['effectiveDistance'],
-    ['frontBack'],
-    ['sideSlope'],
-    ['break'],
-    ['uncertainty'],
-  ],
+/** The columns of the grid, by their count. Each is as wide as its longest label or value. */
+const GRID_COLUMNS = {
+  1: [['distance', 'effectiveDistance', 'frontBack', 'sideSlope', 'break', 'uncertainty']],
   2: [
-    ['distance', 'effectiveDistance'],
-    ['frontBack', 'sideSlope'],
-    ['break', 'uncertainty'],
+    ['distance', 'frontBack', 'break'],
+    ['effectiveDistance', 'sideSlope', 'uncertainty'],
   ],
   3: [
-    ['distance', 'effectiveDistance', 'break'],
-    ['frontBack', 'sideSlope', 'uncertainty'],
+    ['distance', 'frontBack'],
+    ['effectiveDistance', 'sideSlope'],
+    ['break', 'uncertainty'],
   ],
 } as const;
-/** The second column holds the longest label and value. */
-const COLUMN_WEIGHTS = [1, 1.18, 0.7];
 
 interface ReadSummaryProps {
   readonly result: ReadResult;
@@ -44,7 +35,7 @@ interface ReadSummaryProps {
 export function ReadSummary({ result, columnCount = 3 }: ReadSummaryProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const rows = GRID_ROWS[useHasLargeText() ? 1 : columnCount];
+  const columns = GRID_COLUMNS[useHasLargeText() ? 1 : columnCount];
 
   // An uncertainty that rounds to zero would claim a perfect aim.
   const minUncertaintyCm = fromDisplayValue(
@@ -75,18 +66,20 @@ export function ReadSummary({ result, columnCount = 3 }: ReadSummaryProps): Reac
         <CaptionRow start={values.aimWords} end={t('read.paceCaption')} />
       </View>
       <Divider />
-      {rows.map((row) => (
-        <View key={row[0]} style={styles.row}>
-          {row.map((name, columnIndex) => (
-            <View key={name} style={[styles.cell, { flex: COLUMN_WEIGHTS[columnIndex] }]}>
-              <AppText variant="caption" color="muted">
-                {t(`read.${name}`)}
-              </AppText>
-              <Figure text={values[name]} />
-            </View>
-          ))}
-        </View>
-      ))}
+      <View style={styles.row}>
+        {columns.map((column) => (
+          <View key={column[0]} style={styles.column}>
+            {column.map((name) => (
+              <View key={name}>
+                <AppText variant="caption" color="muted">
+                  {t(`read.${name}`)}
+                </AppText>
+                <Figure text={values[name]} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
     </View>
   );
 }
@@ -107,8 +100,7 @@ function CaptionRow({ start, end }: { readonly start: string; readonly end: stri
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-
-  cell: { justifyContent: 'space-between' },
+  column: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
   headline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   aim: { flex: 1 },
   caption: { flexGrow: 1, flexShrink: 1 },

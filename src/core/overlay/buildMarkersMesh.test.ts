@@ -8,6 +8,11 @@ function createMarker(x: number, isPlaced = true): Marker {
   return { position: { x, y: 0, z: 0 }, source: 'auto', isPlaced };
 }
 
+function measureHoleRingRadiusM(distanceM: number): number {
+  const mesh = buildMarkersMesh(null, { ball: createMarker(0), hole: createMarker(distanceM) });
+  return Math.max(...listVisibleVertices(mesh, overlayPalette.line).map(({ z }) => z));
+}
+
 test.each([
   [true, overlayPalette.line, overlayPalette.uncertain],
   [false, overlayPalette.uncertain, overlayPalette.line],
@@ -34,9 +39,9 @@ test('a ring lies on the current surface', () => {
 });
 
 test('the ring of a distant hole is wider', () => {
-  const [nearRadiusM, farRadiusM] = [2, 15].map((x) => {
-    const mesh = buildMarkersMesh(null, { ball: createMarker(0), hole: createMarker(x) });
-    return Math.max(...listVisibleVertices(mesh, overlayPalette.line).map(({ z }) => z));
-  });
-  expect(farRadiusM).toBeGreaterThan(2 * nearRadiusM);
+  expect(measureHoleRingRadiusM(15)).toBeGreaterThan(1.5 * measureHoleRingRadiusM(2));
+});
+
+test('the ring of the hole stops growing on a long putt', () => {
+  expect(measureHoleRingRadiusM(26)).toBeCloseTo(measureHoleRingRadiusM(10));
 });

@@ -13,7 +13,6 @@ import type { OverlayMesh } from './types';
 import type { Marker, Markers } from '../detection/types';
 import { BALL_DIAMETER_M, HOLE_DIAMETER_M } from '../dimensions';
 import { getGroundDistanceM } from '../geometry/ground';
-import { MAX_DISTANCE_M } from '../putt/limits';
 import { drapePoints } from '../putt/sampleSurface';
 import type { TerrainGrid } from '../terrain/types';
 
@@ -28,13 +27,15 @@ const BALL_DISC = createDisc(BALL_DIAMETER_M / 2, parseHexColor(overlayPalette.b
 const HOLE_DISC = createDisc(HOLE_DIAMETER_M / 2, OUTLINE_COLOR);
 /** A hole without a ball is sized for this distance, about that at which it is detected. */
 const DEFAULT_VIEW_DISTANCE_M = 3;
+/** A ring sized for a longer putt would fill the screen of a golfer who stands at the hole. */
+const MAX_VIEW_DISTANCE_M = 8;
 
 /** Rings around the ball and the hole. The hole's grows with its distance from the ball. */
 export function buildMarkersMesh(grid: TerrainGrid | null, { ball, hole }: Markers): OverlayMesh {
   const builder = new MeshBuilder();
   if (hole) {
     const distanceM = ball
-      ? Math.min(getGroundDistanceM(ball.position, hole.position), MAX_DISTANCE_M)
+      ? Math.min(getGroundDistanceM(ball.position, hole.position), MAX_VIEW_DISTANCE_M)
       : DEFAULT_VIEW_DISTANCE_M;
     addMarker(builder, grid, hole, HOLE_DISC, distanceM);
   }

@@ -44,6 +44,11 @@ export function ProgressView(): ReactNode {
             </Card>
             <TrendCard trend={summary.trend} />
             <BiasCard bias={bias} />
+            <Button
+              variant="outline"
+              label={t('progress.makeScorecard')}
+              onPress={() => navigation.navigate('Scorecard')}
+            />
           </>
         ) : (
           <QueryStatus query={progress}>
@@ -60,20 +65,11 @@ export function ProgressView(): ReactNode {
           </QueryStatus>
         )}
       </ScrollContent>
-      {summary && (
-        <Button
-          variant="outline"
-          label={t('progress.makeScorecard')}
-          onPress={() => navigation.navigate('Scorecard')}
-          style={styles.action}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { marginHorizontal: spacing.edge, marginTop: spacing.sm, marginBottom: spacing.md },
   radarCard: { paddingVertical: spacing.md },
   radarHeader: {
     flexDirection: 'row',

@@ -76,6 +76,5 @@ const styles = StyleSheet.create({
   },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   total: { flexDirection: 'row', alignItems: 'center', gap: spacing.xl },
-
   totalText: { flex: 1 },
 });

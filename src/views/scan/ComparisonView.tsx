@@ -8,9 +8,9 @@ import { ScreenHeader } from '~/components/ScreenHeader';
 import { FollowUpChips } from '~/components/hud/FollowUpChips';
 import { SaveButton } from '~/components/hud/SaveButton';
 import { AttemptComparison } from '~/components/read/AttemptComparison';
+import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 import type { ReadRecord, ReadSession } from '~/hooks/scan/useReadSession';
 import { spacing } from '~/theme';
-import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
 
 interface ComparisonViewProps {
   readonly record: ReadRecord;

@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -19,6 +19,8 @@ import { spacing } from '~/theme';
 
 /** Leaves room above the keyboard for the focused field's error message. */
 const KEYBOARD_CLEARANCE = 72;
+/** Submit appears where Compute was, and must ignore the second tap of a double tap. */
+const SUBMIT_DELAY_MS = 300;
 
 interface MyReadViewProps {
   readonly form: GuessForm;
@@ -30,10 +32,19 @@ export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): Re
   const { t } = useTranslation();
   const { controller } = useScan();
   const inputsRef = useRef<(TextInput | null)[]>([]);
+  const canSubmitRef = useRef(false);
   const resumeScanning = (): void => controller.resumeScanning();
   useBackButton(resumeScanning);
 
-  function submit(): void {
+  useEffect(() => {
+    const timeoutId = setTimeout(() => (canSubmitRef.current = true), SUBMIT_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  function submitGuess(): void {
+    if (!canSubmitRef.current) {
+      return;
+    }
     if (form.guess === null) {
       const invalidIndex = SCORE_DIMENSIONS.findIndex((dimension) => form.draft[dimension].error);
       inputsRef.current[invalidIndex]?.focus();
@@ -61,7 +72,7 @@ export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): Re
   return (
     <Screen
       header={header}
-      footer={<Button label={t('myRead.submit')} onPress={submit} />}
+      footer={<Button label={t('myRead.submit')} onPress={submitGuess} />}
       isScrollable={false}>
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -89,5 +100,5 @@ export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): Re
 }
 
 const styles = StyleSheet.create({
-  content: { gap: 10, paddingHorizontal: spacing.edge, paddingBottom: spacing.lg },
+  content: { gap: spacing.md, paddingHorizontal: spacing.edge, paddingBottom: spacing.lg },
 });

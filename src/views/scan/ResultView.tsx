@@ -24,7 +24,10 @@ import type { HeatmapControl } from '~/hooks/scan/useHeatmap';
 import { useReadLabels } from '~/hooks/scan/useReadLabels';
 import type { ReadSession } from '~/hooks/scan/useReadSession';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useRowWrap } from '~/hooks/useRowWrap';
 import { spacing } from '~/theme';
+
+const ACTION_HEIGHT = 48;
 
 /** One opens at a time, so that the line stays visible. */
 type Panel = 'stimp' | 'heatmap' | 'details';
@@ -50,6 +53,7 @@ export function ResultView({
   const { mode, state } = useScan();
   const [openPanel, setOpenPanel] = useState<Panel | null>(null);
   const recording = useClipRecording(() => session.save());
+  const actionRow = useRowWrap(ACTION_HEIGHT);
   const isAnchored = getAnchoredRead(state) !== null;
   const isRecordingOn = recording.status !== 'idle';
   useReadLabels(session.record?.attempt?.aimTrial ?? null);
@@ -87,20 +91,31 @@ export function ResultView({
   );
 
   const actions = (
-    <View style={styles.actions}>
+    <View onLayout={actionRow.onLayout} style={styles.actions}>
       <Toggle
         label={t('recording.record')}
         tone="danger"
+        isCompact={actionRow.hasWrapped}
         isOn={isRecordingOn}
         isDisabled={!isAnchored && !isRecordingOn}
         onChange={recording.setIsOn}
       />
-      <Button
-        variant="secondary"
-        label={t('scan.rescan')}
-        onPress={onRescan}
-        style={styles.action}
-      />
+      {actionRow.hasWrapped ? (
+        <IconButton
+          icon="refresh"
+          variant="outline"
+          label={t('scan.rescan')}
+          onPress={onRescan}
+          style={styles.iconAction}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('scan.rescan')}
+          onPress={onRescan}
+          style={styles.action}
+        />
+      )}
       <SaveButton session={session} style={styles.action} />
     </View>
   );
@@ -122,7 +137,9 @@ export function ResultView({
 
   return (
     <HudLayout topBar={topBar} notices={<NoticeList />}>
-      {openPanel !== 'details' && <FollowUpChips session={session} onNextPutt={onNextPutt} />}
+      {openPanel !== 'details' && (
+        <FollowUpChips session={session} isRecording={isRecordingOn} onNextPutt={onNextPutt} />
+      )}
       <ResultCard
         result={read.result}
         isExpanded={openPanel === 'details'}
@@ -136,8 +153,14 @@ export function ResultView({
 
 const styles = StyleSheet.create({
   spacer: { flex: 1, pointerEvents: 'none' },
-  controls: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  controls: {
+    minHeight: ACTION_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
   control: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  action: { flexGrow: 1, minHeight: 48 },
+  action: { flexGrow: 1, minHeight: ACTION_HEIGHT },
+  iconAction: { width: ACTION_HEIGHT, height: ACTION_HEIGHT },
 });

@@ -144,5 +144,5 @@ function MarkButton({ kind }: { readonly kind: MarkerKind }): ReactNode {
 const styles = StyleSheet.create({
   chipRow: { flexDirection: 'row', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   markRow: { flexDirection: 'row', gap: spacing.sm },
-  markButton: { flex: 1 },
+  markButton: { flexGrow: 1, flexShrink: 1, gap: spacing.xs, paddingHorizontal: spacing.xs },
 });

@@ -20,6 +20,7 @@ import { getFullColorSlopePct, STIMP_RANGE } from '~/core/settings/settings';
 import { useFormat } from '~/hooks/useFormat';
 import { useSaveSettings } from '~/hooks/useSaveSettings';
 import { findLanguage, LANGUAGE_NAMES } from '~/i18n/languages';
+import { spacing } from '~/theme';
 
 const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 
@@ -106,7 +107,7 @@ function Section({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: 0, marginTop: -4 },
+  card: { paddingVertical: 0, marginTop: -spacing.xs },
   slider: { width: '100%' },
   units: { minWidth: 196, flexShrink: 1 },
 });
