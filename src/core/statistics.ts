@@ -2,6 +2,12 @@ export function clamp(value: number, min: number, max: number): number {
   return Math.min(max, Math.max(min, value));
 }
 
+/** Rises smoothly from 0 at `start` to 1 at `end`. `end` may be the smaller. */
+export function smoothstep(start: number, end: number, value: number): number {
+  const fraction = (value - start) / (end - start);
+  return fraction <= 0 ? 0 : fraction >= 1 ? 1 : fraction * fraction * (3 - 2 * fraction);
+}
+
 /** Returns NaN when `values` is empty. */
 export function computeMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
