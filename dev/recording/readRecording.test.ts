@@ -112,6 +112,18 @@ test.each([';', '\t'])('cells may be separated by %j', (delimiter) => {
   expect(readAllFrames()[0].cameraToWorld[13]).toBe(1.4);
 });
 
+test('semicolons with decimal commas give the same frames', () => {
+  const expected = readAllFrames();
+  for (const name of ['odometry.csv', 'camera_matrix.csv']) {
+    const text = readFileSync(join(directory, name), 'utf8');
+    writeText(name, text.replaceAll(',', ';').replaceAll('.', ','));
+  }
+  const [, frame] = readAllFrames();
+  expect(frame.timestampS).toBe(expected[1].timestampS);
+  expect(frame.cameraToWorld).toEqual(expected[1].cameraToWorld);
+  expect(frame.depth.intrinsics).toEqual(expected[1].depth.intrinsics);
+});
+
 test.each([
   ['odometry.csv', [HEADER], 'the file has no frames'],
   [

@@ -64,11 +64,13 @@ const puttSchema = z.object({
 
 /** A spreadsheet may have saved the file with semicolons or tabs, or with the padding in quotes. */
 function getCsvOptions(text: string): CsvOptions {
+  const delimiter = /[;\t]/.exec(text.split('\n', 1)[0].trim())?.[0] ?? ',';
   return {
-    delimiter: /[;\t]/.exec(text.split('\n', 1)[0].trim())?.[0] ?? ',',
+    delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
     trim: true,
-    cast: (cell) => cell.trim(),
+    // Spreadsheets write semicolons in the locales whose decimal mark is a comma.
+    cast: (cell) => (delimiter === ';' ? cell.replace(',', '.') : cell).trim(),
     skip_empty_lines: true,
     skip_records_with_empty_values: true,
   };
