@@ -20,7 +20,7 @@ export class PlaybackFrameSource implements FrameSource {
   async requestArCoreInstall(): Promise<void> {}
 
   async start(): Promise<void> {
-    this.setTrackingState('tracking');
+    this.events.emit('tracking', 'tracking');
   }
 
   async stop(): Promise<void> {}
@@ -40,12 +40,8 @@ export class PlaybackFrameSource implements FrameSource {
   }
 
   /** Sets the ray that every point of the view has. */
-  setRay(ray: Ray | null): void {
+  setRay(ray: Ray): void {
     this.ray = ray;
-  }
-
-  setTrackingState(state: TrackingState): void {
-    this.events.emit('tracking', state);
   }
 
   /** Resolves when the listeners have processed the last frame. */

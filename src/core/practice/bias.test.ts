@@ -83,7 +83,7 @@ describe('simulated golfers', () => {
     expect(measureShare(UNDER_READS_BREAK, 15, isFound)).toBeGreaterThanOrEqual(0.9);
   });
 
-  test('an unbiased golfer who looks after each of 30 attempts sees a bias in under one run of ten', () => {
+  test('testing after each of 30 unbiased attempts reports a bias in under one run of ten', () => {
     expect(measureShare(UNBIASED, 30, isBiasEverReported)).toBeLessThan(0.1);
   });
 

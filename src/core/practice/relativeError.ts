@@ -3,13 +3,13 @@ import { clamp } from '../statistics';
 /** Limits the influence of a typing error or a wrong direction. */
 const MAX_RELATIVE_ERROR = 1;
 
-export interface Estimate {
+interface Estimate {
   readonly guess: number;
   /** Not 0. */
   readonly actual: number;
 }
 
-export interface RelativeError {
+interface RelativeError {
   /** The weighted mean of `guess / actual - 1`. */
   readonly mean: number;
   /** The evidence that `mean` is not 0, in standard normal deviations. Never negative. */

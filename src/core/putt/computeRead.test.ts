@@ -120,12 +120,12 @@ describe('outcomes without a line', () => {
     expect(computeOutcome(SIDE_SLOPE_GRID, 3, stimp).status).toBe('noSolution');
   });
 
-  test('an inconsistent scan wins over the slope that it shows', () => {
+  test('inconsistentScan takes precedence over slopeExceedsFriction', () => {
     const surface = { ...createSurface(createGrid(createPlane(9, 0), 3)), ...inconsistent };
     expect(readSurface(surface).status).toBe('inconsistentScan');
   });
 
-  test('low coverage wins over an inconsistent scan', () => {
+  test('insufficientCoverage takes precedence over inconsistentScan', () => {
     const surface = { ...createSurface(createGrid(createPlane(0, 0), 1)), ...inconsistent };
     expect(readSurface(surface).status).toBe('insufficientCoverage');
   });

@@ -32,7 +32,7 @@ const DISTANCE_EPSILON_M = 1e-6;
 /** The half-width of a normal distribution's central 90%, in standard deviations. */
 const INTERVAL_90_SIGMAS = 1.645;
 
-export interface ReadRequest {
+interface ReadRequest {
   readonly surface: SurfaceEstimate;
   readonly ball: GroundPoint;
   readonly hole: GroundPoint;
@@ -66,7 +66,7 @@ function validateRequest({ ball, hole, stimp }: ReadRequest): ReadFailure | null
   return null;
 }
 
-/** Faults of the scan come first: what the solver says of an unreliable surface means nothing. */
+/** Scan failures take precedence, since a solution on an unreliable surface is meaningless. */
 function* solveRead(
   { surface, ball, hole, stimp }: ReadRequest,
   plane: CorridorPlane | null

@@ -1,7 +1,7 @@
 import type { Side } from './types';
 import { BALL_DIAMETER_M, HOLE_DIAMETER_M } from '../dimensions';
 
-export type AimDescription =
+type AimDescription =
   | { readonly kind: 'straight' }
   | { readonly kind: 'inside' | 'edge'; readonly side: Side }
   /** `count` is a positive integer, counted from the hole's edge. */

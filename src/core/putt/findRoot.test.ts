@@ -19,6 +19,6 @@ test('returns null when the root is out of range', () => {
   expect(solve((x) => x - 6)).toBeNull();
 });
 
-test('does not take a jump across zero for a root', () => {
+test('does not accept a discontinuity across zero as a root', () => {
   expect(solve((x) => (x < 1 ? -1 : 1))).toBeNull();
 });

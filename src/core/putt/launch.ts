@@ -34,7 +34,7 @@ export function toAimHeadingRad(frame: PuttFrame, aimOffsetCm: number): number {
   return Math.atan(aimOffsetCm / (100 * frame.distanceM));
 }
 
-/** A roll is abandoned at this arc length: it has run away down a slope. */
+/** Integration ends at this arc length, which bounds a roll that accelerates down a slope. */
 export function getMaxRollLengthM(frame: PuttFrame): number {
   return 2 * frame.distanceM + 2;
 }

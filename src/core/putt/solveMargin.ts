@@ -10,7 +10,7 @@ const EDGE_TOLERANCE_M = 0.0002;
 /** Stays short of a right angle, where the aim offset is infinite. */
 const MAX_HEADING_RAD = 1.5;
 
-export interface MarginEdge {
+interface MarginEdge {
   readonly aimOffsetCm: number;
   readonly roll: RollResult;
 }
@@ -24,11 +24,11 @@ export function* solveMarginEdge(
   const frame = createPuttFrame(ball, hole);
   const sign = side === 'left' ? -1 : 1;
   const solvedHeadingRad = toAimHeadingRad(frame, launch.aimOffsetCm);
-  // Serves when the residual jumps at the edge, as where a ball just tops a tier.
+  // The fallback when the residual is discontinuous at the edge, as at the crest of a tier.
   let widestHoled = { aimOffsetCm: launch.aimOffsetCm, roll: solvedRoll };
 
   // The residual is offset by the tolerance, so that the search ends on an aim that drops.
-  function* rollDeviated(deviationRad: number): Steps<Evaluation<MarginEdge>> {
+  function* evaluateDeviation(deviationRad: number): Steps<Evaluation<MarginEdge>> {
     const aimOffsetCm = toAimOffsetCm(frame, solvedHeadingRad + sign * deviationRad);
     const roll = simulateRoll(grid, ball, hole, stimp, { ...launch, aimOffsetCm });
     const value = { aimOffsetCm, roll };
@@ -39,7 +39,7 @@ export function* solveMarginEdge(
     return { residual: roll.closestApproachM - roll.captureRadiusM + EDGE_TOLERANCE_M, value };
   }
   const flatDeviationRad = solvedRoll.captureRadiusM / frame.distanceM;
-  const edge = yield* findRoot(rollDeviated, {
+  const edge = yield* findRoot(evaluateDeviation, {
     start: flatDeviationRad,
     min: 0,
     max: MAX_HEADING_RAD - sign * solvedHeadingRad,

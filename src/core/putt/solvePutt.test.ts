@@ -76,7 +76,7 @@ describe('the edge of the scan', () => {
     expect(solveLaunch(cropped, 6).aimOffsetCm).toBeCloseTo(solveLaunch(plane, 6).aimOffsetCm, 1);
   });
 
-  test('a scan that barely holds the true path gives the same aim', () => {
+  test('a scan that only just contains the true path gives the same aim', () => {
     const getHeight: HeightField = (x, z) => plane(x, z) + 0.01 * Math.sin(x) * z;
     const cropped = restrict(getHeight, (_, z) => z > -0.55 && z < 0.08);
     expect(solveLaunch(cropped, 6).aimOffsetCm).toBeCloseTo(
@@ -88,12 +88,15 @@ describe('the edge of the scan', () => {
   test.each([
     [3, 'left'],
     [-3, 'right'],
-  ])('a side slope of %d%% in a narrow scan asks for the %s side', (sideSlopePct, side) => {
-    expect(solve(createPlane(0, sideSlopePct), 6, 0.3)).toEqual({
-      status: 'pathOutOfBounds',
-      side,
-    });
-  });
+  ])(
+    'a side slope of %d%% in a narrow scan gives pathOutOfBounds on the %s side',
+    (sideSlopePct, side) => {
+      expect(solve(createPlane(0, sideSlopePct), 6, 0.3)).toEqual({
+        status: 'pathOutOfBounds',
+        side,
+      });
+    }
+  );
 
   test.each([1, 2, 3])(
     'a narrow scan of a steep slope with wavenumber %d asks for the high side',

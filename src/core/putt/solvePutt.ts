@@ -65,7 +65,7 @@ export function* solvePutt(
   if (directSolution) {
     return directSolution;
   }
-  // Humps and hollows admit several lines, and the search above may have missed the scanned one.
+  // An undulating surface admits several lines, and the search above may have missed the scanned one.
   const traces = direct ? [direct] : [];
   const sweep = yield* sweepHeadings(putt);
   for (const interval of sweep.signChanges) {

@@ -63,7 +63,7 @@ export function* traceBackward(putt: Putt, entryHeadingRad: number): Steps<Backw
  */
 function* solveOvershoot(putt: Putt, direction: GroundPoint): Steps<Roll | null> {
   const decelerationMps2 = getDecelerationMps2(putt.stimp);
-  function* rollOut(logSpeed: number): Steps<Evaluation<Roll>> {
+  function* evaluateLogSpeed(logSpeed: number): Steps<Evaluation<Roll>> {
     const entry = createStartState(putt.hole, direction, Math.exp(logSpeed));
     const roll = integrateRoll(
       putt.grid,
@@ -76,7 +76,7 @@ function* solveOvershoot(putt: Putt, direction: GroundPoint): Steps<Roll | null>
   }
   const start = Math.log(estimateEntrySpeedMps(putt, direction, decelerationMps2));
   const range = Math.log(ENTRY_SPEED_SEARCH_FACTOR);
-  return yield* findRoot(rollOut, {
+  return yield* findRoot(evaluateLogSpeed, {
     start,
     min: start - range,
     max: start + range,

@@ -31,7 +31,7 @@ test('a putt that misses ends where it stops', () => {
   expect(tryOnPlane(0, 10).pathPoints.at(-1)?.x).toBeCloseTo(3.3, 2);
 });
 
-test('a putt that leaves the scan says so', () => {
+test('isWithinScan is false for a putt that leaves the scan', () => {
   expect(tryOnPlane(0, 200).isWithinScan).toBe(false);
 });
 

@@ -1,4 +1,4 @@
-export type ParsedDecimal =
+type ParsedDecimal =
   | { readonly status: 'ok'; readonly value: number }
   | { readonly status: 'empty' | 'notANumber' | 'negative' | 'ambiguous' };
 
