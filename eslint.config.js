@@ -59,6 +59,8 @@ module.exports = defineConfig([
   { rules: { 'prettier/prettier': 'off', 'react-hooks/exhaustive-deps': 'error' } },
   // fast-check and i18next document calls on their default export.
   { rules: { 'import/no-named-as-default-member': 'off' } },
+  // This rule parses every imported library to repeat a check of tsc.
+  { rules: { 'import/namespace': 'off' } },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
@@ -69,7 +71,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['index.ts', 'App.tsx', 'src/**', 'modules/*/src/**'],
+    files: ['index.ts', 'App.tsx', 'src/**', 'modules/**/*.ts'],
     ignores: TEST_FILES,
     rules: {
       'no-restricted-imports': ['error', { patterns: sharedImportBans }],
