@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import type { FakeGreen } from '../../dev/FakeSurface';
@@ -88,6 +88,14 @@ describe('before Submit', () => {
 });
 
 describe('My read', () => {
+  test('the second tap of a double tap on Compute does not submit', async () => {
+    await scanPutt(await launchIntoScan('Practice'));
+    fireEvent.press(getButton('Compute'));
+    await act(() => jest.advanceTimersByTimeAsync(100));
+    await pressButton('Submit');
+    expect(screen.getByText('My read')).toBeOnTheScreen();
+  });
+
   test('Look again keeps the input', async () => {
     await launchIntoMyRead();
     await typeGuess({ distance: '4.2' });

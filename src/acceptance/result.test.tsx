@@ -186,6 +186,13 @@ describe('Record', () => {
     expect(screen.getByRole('timer', { name: /^Recording, 0:0[34] of 1:00/ })).toBeOnTheScreen();
   });
 
+  test('hides Add label, whose sheet would block that of the clip', async () => {
+    await launchIntoResult();
+    await toggleRecord();
+    expect(getButton('Saved')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Add label' })).toBeNull();
+  });
+
   test('stops at 60 s and keeps the clip', async () => {
     const services = await launchIntoResult();
     await startRecording(services, 61);
