@@ -10,7 +10,8 @@ import { runCommand } from '../tools/command';
 import type { MarkerKind } from '~/core/detection/types';
 
 const IMAGE_COUNT = 16_000;
-const BATCH_COUNT = 9000;
+/** Trained longer, the hole network rejects more white cups in photos. */
+const BATCH_COUNTS: Record<MarkerKind, number> = { ball: 22_000, hole: 9000 };
 const PROGRESS_INTERVAL = 1000;
 const WEIGHT_DECIMAL_COUNT = 3;
 const WEIGHTS_PATH = join(__dirname, '../../src/core/detection/image/weights.json');
@@ -18,7 +19,7 @@ const WEIGHTS_PATH = join(__dirname, '../../src/core/detection/image/weights.jso
 function trainKind(samples: readonly Sample[], kind: MarkerKind): Record<string, number[]> {
   const samplesOfKind = samples.filter((sample) => sample.kind === kind);
   console.error(`Training the ${kind} network on ${samplesOfKind.length} outlines`);
-  const network = trainNetwork(samplesOfKind, BATCH_COUNT);
+  const network = trainNetwork(samplesOfKind, BATCH_COUNTS[kind]);
   return Object.fromEntries(
     LAYER_NAMES.map((name) => [
       name,

@@ -1,3 +1,4 @@
+import { applyEvidence } from './image/confidence';
 import { findCandidates } from './image/findCandidates';
 import { cropImage } from './image/pyramid';
 import type { Candidate } from './image/types';
@@ -12,7 +13,7 @@ import { clamp } from '../statistics';
 import type { Steps } from '../steps';
 import { DEFAULT_CALIBRATION, type SensorCalibration } from '../terrain/calibration';
 
-/** 5°, the ring of the crosshair. */
+/** 5°: the zone around the crosshair. */
 const CROSSHAIR_RADIUS_TAN = 0.0875;
 /** 6.5°. Objects just outside the crosshair are reported too, as targets for a manual mark. */
 const SEARCH_RADIUS_TAN = 0.114;
@@ -28,6 +29,11 @@ const MAX_SEED_COUNT = 5;
 const CENTER_PREFERENCE = 8;
 /** A blob stands out most at the pyramid level on which it has this radius in cells. */
 const SEED_RADIUS_CELLS = 1.4;
+/**
+ * The classifier learned from scenes crowded with balls and cups. A scan sweeps over far more
+ * leaves and divots for each of them, so the odds of a candidate are lower by about this factor.
+ */
+const SCAN_PRIOR_RATIO = 0.3;
 
 /** Finds the balls and holes around the crosshair, which is the centre of the colour image. */
 export function* detectObjects(
@@ -45,7 +51,7 @@ export function* detectObjects(
   const { intrinsics } = crop;
   const area = { x: (crop.width - 1) / 2, y: (crop.height - 1) / 2, radiusPx };
   const cellSize = selectCellSize(RADIUS_M.ball * pixelsPerM);
-  const candidates = yield* findCandidates(crop, {
+  const imageCandidates = yield* findCandidates(crop, {
     area,
     // A foreshortened cup, or its liner alone, is one to two times as large as a ball.
     cellSizes: [cellSize, 2 * cellSize],
@@ -55,6 +61,8 @@ export function* detectObjects(
     isSizePlausible: (kind, ellipse) =>
       locateObject(frame, intrinsics, rangeBias, kind, ellipse) !== null,
   });
+
+  const candidates = imageCandidates.map((candidate) => applyEvidence(candidate, SCAN_PRIOR_RATIO));
 
   function getCrosshairOffset({ ellipse }: Candidate): number {
     return Math.hypot(ellipse.x - area.x, ellipse.y - area.y) / intrinsics.fx;

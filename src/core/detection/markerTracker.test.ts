@@ -51,6 +51,16 @@ describe('automatic placement', () => {
     expect(trackFrames(4, [BALL], interrupted).markers.ball).toBeNull();
   });
 
+  test('one missed frame keeps the count', () => {
+    const interrupted = trackFrames(1, [], trackFrames(4, [BALL]));
+    expect(trackFrames(1, [BALL], interrupted).markers.ball?.isPlaced).toBe(true);
+  });
+
+  test('two missed frames restart the count', () => {
+    const interrupted = trackFrames(2, [], trackFrames(4, [BALL]));
+    expect(trackFrames(4, [BALL], interrupted).markers.ball).toBeNull();
+  });
+
   test('frames of different objects do not add up', () => {
     const otherBall = createDetection({ position: createPoint(0.2) });
     expect(trackFrames(3, [otherBall], trackFrames(3, [BALL])).markers.ball).toBeNull();
@@ -139,8 +149,8 @@ describe('grey marker', () => {
     expect(trackFrames(20, [UNCERTAIN_BALL]).markers.ball?.isPlaced).toBe(false);
   });
 
-  test('an object that is detected only in every other frame is grey', () => {
-    const frames = [[BALL], [], [BALL], [], [BALL], [], [BALL]];
+  test('an object that is detected only in every third frame is grey', () => {
+    const frames = Array.from({ length: 18 }, (_, index) => (index % 3 === 0 ? [BALL] : []));
     const { markers } = frames.reduce(trackDetections, EMPTY_MARKER_TRACKER);
     expect(markers.ball?.isPlaced).toBe(false);
   });
@@ -176,8 +186,18 @@ describe('markManually', () => {
   });
 
   test('snaps to a nearby candidate and stays manual', () => {
-    const { markers } = markManually(trackFrames(1, [UNCERTAIN_BALL]), 'ball', createPoint(0.1));
+    const { markers } = markManually(trackFrames(2, [UNCERTAIN_BALL]), 'ball', createPoint(0.1));
     expect(markers.ball).toEqual({ position: BALL.position, source: 'manual', isPlaced: true });
+  });
+
+  test('does not snap to a glint of one frame', () => {
+    const { markers } = markManually(trackFrames(1, [UNCERTAIN_BALL]), 'ball', createPoint(0.1));
+    expect(markers.ball?.position).toEqual(createPoint(0.1));
+  });
+
+  test('a correction does not snap back to the object that was marked', () => {
+    const { markers } = markManually(trackFrames(5, [BALL]), 'ball', createPoint(0.1));
+    expect(markers.ball?.position).toEqual(createPoint(0.1));
   });
 
   test('does not snap to the other kind', () => {

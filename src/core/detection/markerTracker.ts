@@ -4,7 +4,7 @@ import type { Detection, Marker, MarkerKind, Markers } from './types';
 import { getGroundDistanceM } from '../geometry/ground';
 import type { Vector3 } from '../geometry/types';
 
-/** Consecutive confident frames that place a marker. */
+/** The run of confident frames that place a marker. */
 const PLACEMENT_FRAME_COUNT = 5;
 /** Uncertain frames before a grey marker appears, so that a one-frame glint shows nothing. */
 const GREY_FRAME_COUNT = 3;
@@ -14,6 +14,10 @@ const GREY_TIMEOUT_FRAME_COUNT = 7;
 const GREY_DEAD_BAND_M = 0.02;
 /** A fingertip covers about this much ground at 2 m. */
 const SNAP_RADIUS_M = 0.15;
+/** A tap that replaces a placed marker is a correction, and must not return to the wrong object. */
+const CORRECTION_SNAP_RADIUS_M = 0.03;
+/** A one-frame glint attracts no tap. */
+const SNAP_FRAME_COUNT = 2;
 /** A placed marker takes a new position when that has at most this share of its uncertainty. */
 const REFINEMENT_SD_RATIO = 0.75;
 const REFINEMENT_FRAME_COUNT = 3;
@@ -39,7 +43,7 @@ export function trackDetections(
 ): MarkerTracker {
   const { markers } = tracker;
   const holes = [
-    ...getPlacedMarkers(markers, 'hole'),
+    ...(markers.hole?.isPlaced ? [markers.hole] : []),
     ...detections.filter(({ kind }) => kind === 'hole'),
   ];
   const tracks = updateTracks(
@@ -55,11 +59,11 @@ export function markManually(
   kind: MarkerKind,
   point: Vector3
 ): MarkerTracker {
-  const autoMarkers = getPlacedMarkers(tracker.markers, kind).filter(
-    ({ source }) => source === 'auto'
+  const snapTargets = getTracksOfKind(tracker.tracks, kind).filter(
+    ({ detectedFrameCount }) => detectedFrameCount >= SNAP_FRAME_COUNT
   );
-  const snapTargets = [...getTracksOfKind(tracker.tracks, kind), ...autoMarkers];
-  const position = findNearest(snapTargets, point, SNAP_RADIUS_M)?.position ?? point;
+  const radiusM = tracker.markers[kind]?.isPlaced ? CORRECTION_SNAP_RADIUS_M : SNAP_RADIUS_M;
+  const position = findNearest(snapTargets, point, radiusM)?.position ?? point;
   const marker: Marker = { position, source: 'manual', isPlaced: true };
   return setMarker(tracker, kind, marker);
 }
@@ -75,11 +79,6 @@ function setMarker(tracker: MarkerTracker, kind: MarkerKind, marker: Marker | nu
   return marker === markers[kind]
     ? tracker
     : { ...tracker, markers: { ...markers, [kind]: marker } };
-}
-
-function getPlacedMarkers(markers: Markers, kind: MarkerKind): Marker[] {
-  const marker = markers[kind];
-  return marker?.isPlaced ? [marker] : [];
 }
 
 function getTracksOfKind(tracks: readonly ObjectTrack[], kind: MarkerKind): ObjectTrack[] {

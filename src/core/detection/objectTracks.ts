@@ -22,9 +22,9 @@ export interface ObjectTrack {
   readonly detectedFrameCount: number;
   /** Frames since the last detection. */
   readonly missedFrameCount: number;
-  /** Consecutive frames, up to the latest, with a confident detection under a held crosshair. */
+  /** The length of the current run of confident detections under a held crosshair. */
   readonly confidentFrameCount: number;
-  /** The ground under the crosshair in the first of those frames. */
+  /** The ground under the crosshair in the first frame of that run. */
   readonly heldPoint?: GroundPoint;
   /** Frames near the crosshair with a low confidence, or that follow a missed frame. */
   readonly uncertainFrameCount: number;
@@ -115,7 +115,8 @@ function addMissedFrame(track: ObjectTrack): ObjectTrack {
   return {
     ...track,
     missedFrameCount: track.missedFrameCount + 1,
-    confidentFrameCount: 0,
+    // One frame without any outline, as under motion blur, is no evidence against the object.
+    confidentFrameCount: track.missedFrameCount === 0 ? track.confidentFrameCount : 0,
     crosshairAgeFrameCount: track.crosshairAgeFrameCount + 1,
   };
 }

@@ -11,7 +11,7 @@ const MATCHING_SCALE_RATIO = 1.25;
 const MIN_CAMERA_HEIGHT_M = 0.15;
 const USUAL_CAMERA_HEIGHT_M = 1.5;
 const CONTRADICTION_LIKELIHOOD_RATIO = 0.03;
-const MATCH_LIKELIHOOD_RATIO = 3;
+const MATCH_LIKELIHOOD_RATIO = 1.5;
 
 /**
  * Balls and cups have fixed sizes, so a confident one shows how large another must appear. Doubts

@@ -1,6 +1,6 @@
 import { checkPerspective } from './checkPerspective';
 import { classifyOutline } from './classifyOutline';
-import { sortByConfidence } from './confidence';
+import { applyEvidence, sortByConfidence } from './confidence';
 import { discountLookAlikes, type TracedCandidate } from './discountLookAlikes';
 import { findOutlines, type Search } from './findOutlines';
 import { buildPyramid } from './pyramid';
@@ -16,6 +16,8 @@ export interface CandidateSearch extends Search {
 
 /** Less is not worth a grey marker. */
 const MIN_CONFIDENCE = 0.25;
+/** A circle with less support may be only the round end of something, like the toe of a shoe. */
+const CLOSED_BALL_SUPPORT = 0.7;
 /** Objects from about 4 to 160 pixels across. */
 const PHOTO_CELL_SIZES = [2, 4, 8, 16, 32];
 const PHOTO_SEED_COUNT = 400;
@@ -37,21 +39,19 @@ export function* findCandidates(image: YCbCrImage, search: CandidateSearch): Ste
   const pyramid = buildPyramid(image, Math.max(...search.cellSizes));
   const traced: TracedCandidate[] = [];
   for (const outline of yield* findOutlines(pyramid, search)) {
-    const { kind, ellipse, contrast } = outline;
+    const { kind, ellipse, contrast, support } = outline;
     if (ellipse.x >= 0 && ellipse.y >= 0 && ellipse.x < image.width && ellipse.y < image.height) {
       yield;
       const confidence = classifyOutline(pyramid, outline, search.upAngleRad);
-      traced.push({ kind, ellipse, contrast, confidence });
+      const closure = kind === 'ball' ? Math.min(1, support / CLOSED_BALL_SUPPORT) : 1;
+      traced.push(applyEvidence({ kind, ellipse, contrast, confidence }, closure ** 2));
     }
   }
   return selectCandidates(traced, search.upAngleRad);
 }
 
 /** Weighs each object against the others in the image. */
-export function selectCandidates(
-  traced: readonly TracedCandidate[],
-  upAngleRad: number
-): Candidate[] {
+function selectCandidates(traced: readonly TracedCandidate[], upAngleRad: number): Candidate[] {
   const objects = suppressDuplicates(traced);
   const discounted = objects.map((candidate) => discountLookAlikes(candidate, objects));
   const checked = discounted.map((candidate) =>
