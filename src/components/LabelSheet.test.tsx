@@ -16,3 +16,12 @@ it.each([
   await pressControl('Save label');
   expect(onSave).toHaveBeenCalledWith(expected);
 });
+
+it('keeps the stored label when it is saved without an edit', async () => {
+  const onSave = jest.fn();
+  await renderUi(
+    <LabelSheet isVisible initialLabel="Back tier" onSave={onSave} onClose={jest.fn()} />
+  );
+  await pressControl('Save label');
+  expect(onSave).toHaveBeenCalledWith('Back tier');
+});

@@ -12,16 +12,23 @@ import { applyOpacity, colors, radii, spacing } from '~/theme';
 
 interface LabelSheetProps {
   readonly isVisible: boolean;
+  readonly initialLabel?: string | null;
   readonly isSaving?: boolean;
   /** `label` is trimmed, and null when the field is blank. */
   readonly onSave: (label: string | null) => void;
   readonly onClose: () => void;
 }
 
-export function LabelSheet({ isVisible, isSaving, onSave, onClose }: LabelSheetProps): ReactNode {
+export function LabelSheet({
+  isVisible,
+  initialLabel,
+  isSaving,
+  onSave,
+  onClose,
+}: LabelSheetProps): ReactNode {
   const { t } = useTranslation();
   const typography = useTypography();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialLabel ?? '');
 
   function submitLabel(): void {
     if (isVisible && !isSaving) {

@@ -4,9 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 
 import { colors } from '~/theme';
 
-const SIZE = 96;
+/** Small enough to stay clear of the label above a marker at its centre. */
+const SIZE = 52;
 const CROSSHAIR_PATH =
-  'M-30 0a30 30 0 1 0 60 0a30 30 0 1 0 -60 0M0 -42v22M0 42v-22M-42 0h22M42 0h-22';
+  'M-17 0a17 17 0 1 0 34 0a17 17 0 1 0 -34 0M0 -23v11M0 23v-11M-23 0h11M23 0h-11';
 
 /** Marks the centre of the camera image, where the detector looks for the ball and the hole. */
 export function Crosshair(): ReactNode {

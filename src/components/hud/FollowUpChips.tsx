@@ -37,6 +37,8 @@ export function FollowUpChips({ session, isRecording, onNextPutt }: FollowUpChip
         />
       )}
       <LabelSheet
+        key={session.record?.session.id}
+        initialLabel={session.record?.session.label}
         isVisible={isLabelSheetVisible}
         isSaving={labelSaver.isRunning}
         onSave={labelSaver.run}

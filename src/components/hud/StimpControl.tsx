@@ -16,7 +16,7 @@ export function StimpControl(): ReactNode {
   const saveSettings = useSaveSettings();
   return (
     <View style={styles.row}>
-      <AppText variant="label">{t('settings.greenSpeed')}</AppText>
+      <AppText variant="label">{t('result.stimp')}</AppText>
       <StimpStepper value={settings.stimp} onChange={(stimp) => saveSettings({ stimp })} />
     </View>
   );

@@ -132,10 +132,10 @@ const styles = StyleSheet.create({
   table: { gap: spacing.md, paddingTop: spacing.md },
   row: { gap: spacing.sm },
   cells: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  name: { flex: 1.1 },
+  name: { flex: 1.15 },
   nameOnOwnLine: { width: '100%' },
   value: { flex: 1, textAlign: 'right' },
-  score: { flex: 0.7, textAlign: 'right' },
+  score: { flex: 0.6, textAlign: 'right' },
   track: { height: 4, borderRadius: 2, backgroundColor: colors.border },
   bar: { height: '100%', borderRadius: 2 },
 });

@@ -1,7 +1,8 @@
 import type { MeshBuilder } from './MeshBuilder';
-import { smoothstep, WHITE } from './color';
+import { WHITE } from './color';
 import type { HeatmapLattice } from './heatmapLattice';
 import type { GroundPoint } from '../geometry/types';
+import { smoothstep } from '../statistics';
 import { sampleGradient } from '../terrain/grid';
 import type { TerrainGrid } from '../terrain/types';
 

@@ -32,9 +32,3 @@ export function getHeatColor(level: number): Rgb {
   const clamped = level >= 1 ? 1 : level > 0 ? level : 0;
   return HEAT_RAMP[(clamped * (HEAT_RAMP_SIZE - 1) + 0.5) | 0];
 }
-
-/** Rises smoothly from 0 at `start` to 1 at `end`. `end` may be the smaller. */
-export function smoothstep(start: number, end: number, value: number): number {
-  const fraction = (value - start) / (end - start);
-  return fraction <= 0 ? 0 : fraction >= 1 ? 1 : fraction * fraction * (3 - 2 * fraction);
-}

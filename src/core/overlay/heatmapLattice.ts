@@ -1,5 +1,5 @@
-import { smoothstep } from './color';
 import type { GroundPoint } from '../geometry/types';
+import { smoothstep } from '../statistics';
 import type { TerrainGrid } from '../terrain/types';
 
 /** The heatmap fades out between these distances from its centre. */

@@ -1,7 +1,8 @@
 import type { MeshBuilder } from './MeshBuilder';
-import { mixColors, OUTLINE_COLOR, smoothstep, WHITE, type Rgb } from './color';
+import { mixColors, OUTLINE_COLOR, WHITE, type Rgb } from './color';
 import { createPuttFrame, getGroundDistanceM } from '../geometry/ground';
 import type { GroundPoint, Vector3 } from '../geometry/types';
+import { smoothstep } from '../statistics';
 
 const RING_SEGMENT_COUNT = 40;
 /** The putt line's width at the ball. */

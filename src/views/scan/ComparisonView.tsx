@@ -36,7 +36,7 @@ export function ComparisonView({
           variant="secondary"
           label={t('result.seeOnGreen')}
           onPress={onSeeOnGreen}
-          style={styles.action}
+          style={[styles.action, styles.secondaryAction]}
         />
         <SaveButton session={session} style={styles.action} />
       </View>
@@ -54,5 +54,6 @@ export function ComparisonView({
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.sm },
-  action: { flex: 1, minHeight: 54 },
+  action: { flexGrow: 1, minWidth: '40%', minHeight: 54 },
+  secondaryAction: { flexShrink: 1 },
 });

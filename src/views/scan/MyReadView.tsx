@@ -1,6 +1,6 @@
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { AppText } from '~/atoms/AppText';
@@ -11,10 +11,12 @@ import { GuessInput } from '~/components/guess/GuessInput';
 import { GuessSummary } from '~/components/guess/GuessSummary';
 import { NoticeList } from '~/components/hud/NoticeList';
 import { useScan } from '~/contexts/ScanContext';
+import { useSettings } from '~/contexts/SettingsContext';
 import { SCORE_DIMENSIONS } from '~/core/practice/scoreAttempt';
 import type { ReadValues } from '~/core/putt/types';
 import type { GuessForm } from '~/hooks/scan/useGuessForm';
 import { useBackButton } from '~/hooks/useBackButton';
+import { useFormat } from '~/hooks/useFormat';
 import { spacing } from '~/theme';
 
 /** Leaves room above the keyboard for the focused field's error message. */
@@ -30,6 +32,8 @@ interface MyReadViewProps {
 
 export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): ReactNode {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { stimp } = useSettings().settings;
   const { controller } = useScan();
   const inputsRef = useRef<(TextInput | null)[]>([]);
   const canSubmitRef = useRef(false);
@@ -78,9 +82,12 @@ export function MyReadView({ form, onLookAgain, onSubmit }: MyReadViewProps): Re
         bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <AppText variant="caption" color="muted">
-          {t('myRead.hidden')}
-        </AppText>
+        <View>
+          <AppText variant="captionStrong">{format.stimp(stimp)}</AppText>
+          <AppText variant="caption" color="muted">
+            {t('myRead.hidden')}
+          </AppText>
+        </View>
         {SCORE_DIMENSIONS.map((dimension, index) => (
           <GuessInput
             key={dimension}

@@ -19,6 +19,13 @@ import { useBackButton } from '~/hooks/useBackButton';
 import { useFormat } from '~/hooks/useFormat';
 import { colors, spacing } from '~/theme';
 
+/** A change of green speed can cause these failures, and can undo them. */
+const STIMP_DEPENDENT_STATUSES: readonly ReadFailure['status'][] = [
+  'slopeExceedsFriction',
+  'pathOutOfBounds',
+  'noSolution',
+];
+
 interface Explanation {
   readonly icon: IconName;
   readonly title: string;
@@ -103,7 +110,7 @@ export function NoLineView({ failure }: { readonly failure: ReadFailure }): Reac
             <AppText color="muted">{body}</AppText>
           </View>
         </View>
-        {failure.status === 'slopeExceedsFriction' && <StimpControl />}
+        {STIMP_DEPENDENT_STATUSES.includes(failure.status) && <StimpControl />}
       </HudPanel>
     </HudLayout>
   );

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '~/atoms/Button';
 import { ArCoreDisclosure } from '~/components/ArCoreDisclosure';
 import { StatusScreen } from '~/components/StatusScreen';
-import { useSingleFlight } from '~/hooks/useSingleFlight';
 import { useCloseCamera } from '~/hooks/scan/useCloseCamera';
+import { useSingleFlight } from '~/hooks/useSingleFlight';
 
 const ICONS = {
   failed: 'camera-off-outline',

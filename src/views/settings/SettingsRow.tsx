@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '~/atoms/AppText';
 import { Icon, type IconName } from '~/atoms/Icon';
 import { Touchable } from '~/atoms/Touchable';
+import { useHasLargeText } from '~/hooks/useHasLargeText';
 import { spacing } from '~/theme';
 
 interface ControlRowProps {
@@ -14,9 +15,10 @@ interface ControlRowProps {
 }
 
 export function ControlRow({ title, caption, children }: ControlRowProps): ReactNode {
+  const canTitleWrap = !useHasLargeText() && caption !== undefined;
   return (
     <View style={[styles.row, styles.wrapping]}>
-      <View style={styles.controlTitle}>
+      <View style={[styles.controlTitle, canTitleWrap && styles.wrappingTitle]}>
         <AppText variant="label">{title}</AppText>
         {caption !== undefined && (
           <AppText variant="caption" color="muted">
@@ -99,5 +101,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   controlTitle: { flexShrink: 1 },
+  wrappingTitle: { flexGrow: 1, flexBasis: 124 },
   fill: { flex: 1 },
 });
