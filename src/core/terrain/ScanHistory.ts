@@ -15,8 +15,6 @@ export const MAX_SCAN_AREA_M2 = 1300;
 const MAX_CAMERA_DISTANCE_M = 40;
 /** Three frames at 5 Hz: about the correlation time of the pose errors. */
 const KEYFRAME_DURATION_S = 0.55;
-/** Tracking whose height jumps by more than this in its first seconds has not converged. */
-const MAX_SETTLING_JUMP_M = 0.04;
 
 /** All that is kept of a scan's frames. Its size is bounded, however long the scan lasts. */
 export class ScanHistory {
@@ -91,8 +89,7 @@ export class ScanHistory {
       this.openFrames = [];
     }
     this.openFrames.push(frame);
-    const hasJumped = frame.jumpVarianceM2 > MAX_SETTLING_JUMP_M ** 2;
-    if (hasJumped && frame.timeS < SETTLED_TIME_S && !this.hasUnsettledStart) {
+    if (this.tracker.hasUnsettledStart && !this.hasUnsettledStart) {
       this.hasUnsettledStart = true;
       this.keyframes = this.keyframes.map((keyframe) => ({ ...keyframe, isUnsettled: true }));
     }

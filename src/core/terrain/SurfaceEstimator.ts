@@ -5,7 +5,7 @@ import { createEmptyState, fitSurface, type SurfaceFit, type SurfaceState } from
 import { computeGradientVariance } from './fit/uncertainty';
 import { focusOnLine, getKeyframeBudget } from './focusOnLine';
 import type { Keyframe } from './frames/keyframe';
-import { hasOpposedViews, measureBiases } from './measureBiases';
+import { measureBiases, selectCalibrationKeyframes } from './measureBiases';
 import { renderFit, renderFocusedFit, type RenderedFit } from './renderFit';
 import { SETTLED_TIME_S } from './sensorModel';
 import type { GroundLine, SurfaceEstimate, TerrainGrid } from './types';
@@ -14,8 +14,6 @@ import type { Steps } from '../steps';
 
 /** A preview refits about the last six seconds, so that its cost does not grow with the scan. */
 const PREVIEW_KEYFRAME_COUNT = 10;
-/** The biases are measured on about the last 45 s, which hold a round trip of 10 m. */
-const CALIBRATION_KEYFRAME_COUNT = 75;
 
 /** The newest fit of the whole scan, from which the next one starts. */
 interface Snapshot extends RenderedFit {
@@ -79,8 +77,8 @@ export class SurfaceEstimator {
 
   /** Null unless the scan is consistent and saw the same ground from opposite headings. */
   *measureBiases(): Steps<BiasMeasurement | null> {
-    const keyframes = this.history?.getKeyframes().slice(-CALIBRATION_KEYFRAME_COUNT) ?? [];
-    if (!this.latest || !(yield* hasOpposedViews(keyframes))) {
+    const keyframes = yield* selectCalibrationKeyframes(this.history?.getKeyframes() ?? []);
+    if (!this.latest || !keyframes) {
       return null;
     }
     return yield* measureBiases(

@@ -85,6 +85,17 @@ describe.each([
   });
 });
 
+test('one tilted frame leaves the scan consistent', () => {
+  const frames = walk.map((frame, index) =>
+    index === JUMP_FRAME_INDEX ? tiltPose(frame, 0.025) : frame
+  );
+  expect(isConsistent(frames)).toBe(true);
+});
+
+test('losing sight of the ground while tracking settles leaves the scan consistent', () => {
+  expect(isConsistent([...walk.slice(0, 3), ...walk.slice(12)])).toBe(true);
+});
+
 test('two passes that disagree in tilt are inconsistent, though no frame shows the jump', () => {
   const laterWalk = renderWalk(getHeight, 0, 7.5, 30).map((frame) => tiltPose(frame, 0.02));
   expect(isConsistent([...walk, ...laterWalk])).toBe(false);

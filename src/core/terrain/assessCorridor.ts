@@ -21,7 +21,7 @@ const MAX_DOUBTFUL_WEIGHT_SHARE = 0.35;
 /** The corridor is inconsistent when more than this share of its spans is in doubt. */
 const MAX_DOUBTFUL_SPAN_SHARE = 0.25;
 /** The doubt about gravity that a recent jump in tilt leaves must fade to this before a read. */
-const MAX_GRAVITY_SD = 0.008;
+const MAX_GRAVITY_SD = 0.009;
 
 interface SpanViews {
   totalWeight: number;

@@ -11,13 +11,13 @@ import { detectObjects } from '~/core/detection/detectObjects';
 import type { Detection } from '~/core/detection/types';
 import type { SensorFrame } from '~/core/sensor/types';
 import type { Steps } from '~/core/steps';
+import { SurfaceEstimator } from '~/core/terrain/SurfaceEstimator';
 import {
   DEFAULT_CALIBRATION,
   updateCalibration,
   type SensorCalibration,
 } from '~/core/terrain/calibration';
 import { raycastGrid } from '~/core/terrain/raycast';
-import { SurfaceEstimator } from '~/core/terrain/SurfaceEstimator';
 import type { GroundLine, SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
 
 /** Thins a faster source to about 5 Hz, and leaves room for the jitter of a 5 Hz source. */

@@ -95,9 +95,10 @@ function* addFixedKeyframes(
 ): Steps<void> {
   const { keyframes, firstFreeIndex, previous } = request;
   const merged: PatchesBySpan = new Map();
-  yield* forEachInSteps(keyframes.slice(0, firstFreeIndex), 5 * KEYFRAMES_PER_STEP, (keyframe) => {
+  const nearby = keyframes.slice(0, firstFreeIndex).filter(({ bounds }) => surface.isNear(bounds));
+  yield* forEachInSteps(nearby, 5 * KEYFRAMES_PER_STEP, (keyframe) => {
     const fit = previous.keyframeFits.get(keyframe);
-    if (fit && surface.isNear(keyframe.bounds)) {
+    if (fit) {
       const weights = getWeights(request, keyframe);
       keyframe.patches.forEach((patch, index) =>
         mergePatch(merged, patch, weights[index], getCorrectedHeightM(patch, fit.terms))

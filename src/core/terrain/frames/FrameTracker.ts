@@ -45,6 +45,10 @@ export class FrameTracker {
     private readonly startTimestampS: number
   ) {}
 
+  get hasUnsettledStart(): boolean {
+    return this.jumps.hasUnsettledStart;
+  }
+
   /** Null when the frame shows no ground. Timestamps must increase. */
   trackFrame(frame: SensorFrame): TrackedFrame | null {
     const timeS = frame.timestampS - this.startTimestampS;

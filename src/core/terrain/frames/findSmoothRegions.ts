@@ -2,8 +2,6 @@ import type { FrameSamples } from './sampleFrame';
 
 import { computeMedian } from '~/core/statistics';
 
-/** Far above any green, so that a ramp is measured and gets its warning; far below any wall. */
-const MAX_GROUND_SLOPE = 0.4;
 /** A step of this many median second differences is noise, not an edge. */
 const NOISE_TOLERANCE_FACTOR = 3;
 const MAX_NOISE_TOLERANCE_M = 0.03;
@@ -11,6 +9,11 @@ const MAX_NOISE_TOLERANCE_M = 0.03;
 const NOISE_SAMPLE_STEP = 29;
 /** Smaller regions are the tops of shoes and the like, or carry no useful weight. */
 const MIN_REGION_SAMPLE_COUNT = 12;
+
+interface StepLimit {
+  readonly maxSlope: number;
+  readonly toleranceM: number;
+}
 
 function estimateNoiseToleranceM({ offsetsY, weights }: FrameSamples): number {
   const differences: number[] = [];
@@ -29,10 +32,10 @@ function clearSteepPairs(
   { offsetsX, offsetsY, offsetsZ }: FrameSamples,
   isSmooth: Uint8Array,
   pairs: { start: number; end: number; step: number },
-  toleranceM: number
+  { maxSlope, toleranceM }: StepLimit
 ): void {
   const { start, end, step } = pairs;
-  const maxSlopeSquared = MAX_GROUND_SLOPE * MAX_GROUND_SLOPE;
+  const maxSlopeSquared = maxSlope * maxSlope;
   const toleranceSquared = toleranceM * toleranceM;
   for (let sample = start; sample < end; sample++) {
     const deltaY = offsetsY[sample + step] - offsetsY[sample];
@@ -49,24 +52,19 @@ function clearSteepPairs(
 }
 
 /** 1 for each sample that has a depth and no steep step to any of its four neighbours. */
-function markSmoothSamples(samples: FrameSamples): Uint8Array {
+function markSmoothSamples(samples: FrameSamples, maxSlope: number): Uint8Array {
   const { columnCount, rangesM } = samples;
   const sampleCount = rangesM.length;
   const isSmooth = new Uint8Array(sampleCount);
   for (let sample = 0; sample < sampleCount; sample++) {
     isSmooth[sample] = rangesM[sample] > 0 ? 1 : 0;
   }
-  const toleranceM = estimateNoiseToleranceM(samples);
+  const limit = { maxSlope, toleranceM: estimateNoiseToleranceM(samples) };
   for (let start = 0; start < sampleCount; start += columnCount) {
-    clearSteepPairs(
-      samples,
-      isSmooth,
-      { start, end: start + columnCount - 1, step: 1 },
-      toleranceM
-    );
+    clearSteepPairs(samples, isSmooth, { start, end: start + columnCount - 1, step: 1 }, limit);
   }
   const verticalPairs = { start: 0, end: sampleCount - columnCount, step: columnCount };
-  clearSteepPairs(samples, isSmooth, verticalPairs, toleranceM);
+  clearSteepPairs(samples, isSmooth, verticalPairs, limit);
   return isSmooth;
 }
 
@@ -103,9 +101,9 @@ function fillRegion(isPending: Uint8Array, columnCount: number, seed: number): n
  * The sample indices of each connected, roughly level surface, without samples of zero weight.
  * Walls, legs, the flagstick, the ball and the cup are steep and belong to none.
  */
-export function findSmoothRegions(samples: FrameSamples): number[][] {
+export function findSmoothRegions(samples: FrameSamples, maxSlope: number): number[][] {
   const { columnCount, weights } = samples;
-  const isPending = markSmoothSamples(samples);
+  const isPending = markSmoothSamples(samples, maxSlope);
   const regions: number[][] = [];
   for (let seed = isPending.indexOf(1); seed >= 0; seed = isPending.indexOf(1, seed)) {
     const region = fillRegion(isPending, columnCount, seed).filter((sample) => weights[sample] > 0);

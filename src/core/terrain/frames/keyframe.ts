@@ -3,7 +3,6 @@ import { computeMeanPoint } from '../computeMeanPoint';
 import { EMPTY_BOUNDS, extendBounds, type LatticeBounds } from '../lattice';
 import { DEPTH_NOISE_TIME_S, getEffectiveCount, SETTLING_TIME_S } from '../sensorModel';
 
-
 import type { GroundPoint } from '~/core/geometry/types';
 import { computeMean } from '~/core/statistics';
 

@@ -2,10 +2,15 @@ import { measureRiseM } from './compareGround';
 import { findSmoothRegions } from './findSmoothRegions';
 import { mergePatch, reduceToPatches, type Patch, type PatchesBySpan } from './patch';
 import type { FrameSamples } from './sampleFrame';
+import { PlaneFit } from '../PlaneFit';
 
 import type { GroundPoint } from '~/core/geometry/types';
 import { computeMean, computeMedian } from '~/core/statistics';
 
+/** Far above any green, so that a ramp is measured and gets its warning; far below any wall. */
+const MAX_GROUND_SLOPE = 0.4;
+/** The ground is nowhere steeper than its mean by this much. The feet of objects soon are. */
+const MAX_SLOPE_EXCESS = 0.22;
 /** About 1% of a frame. A smaller region cannot decide where the ground is. */
 const MIN_MAIN_SAMPLE_COUNT = 40;
 /** Two regions are one surface when they differ by less than this plus a slope over their gap. */
@@ -22,6 +27,18 @@ export interface Ground {
 
 export function getMeanHeightM({ patches }: Ground): number {
   return computeMean(Array.from(patches.values(), (patch) => patch.heightM));
+}
+
+function getMaxSlope(previous: Ground | null): number {
+  const plane = new PlaneFit();
+  previous?.patches.forEach((patch) =>
+    plane.addPoint(patch.offsetXM, patch.offsetZM, patch.heightM, patch.weight)
+  );
+  const slopes = plane.getSlopes();
+  return Math.min(
+    MAX_GROUND_SLOPE,
+    slopes ? MAX_SLOPE_EXCESS + Math.hypot(slopes.a, slopes.b) : Infinity
+  );
 }
 
 /** How far `region` is above `base` (negative: below) beyond what a slope across the gap explains. */
@@ -68,7 +85,7 @@ export function selectGround(
   origin: GroundPoint,
   previous: Ground | null
 ): Ground | null {
-  const regions = findSmoothRegions(samples).map((sampleIndices) => ({
+  const regions = findSmoothRegions(samples, getMaxSlope(previous)).map((sampleIndices) => ({
     sampleIndices,
     patches: reduceToPatches(samples, sampleIndices, origin),
   }));
