@@ -23,7 +23,7 @@ function getPacePlacement(result: ReadResult, aimPlacement: Placement): Placemen
   return paceRatio <= MAX_SHORT_PACE_RATIO ? aimPlacement : null;
 }
 
-/** Labels the aim marker, the pace marker and the golfer's own line, so that none overlap. */
+/** Labels the aim marker, the pace marker and the golfer's own line. */
 export function useReadLabels(aimTrial: AimTrial | null): void {
   const { t } = useTranslation();
   const format = useFormat();
@@ -40,14 +40,7 @@ export function useReadLabels(aimTrial: AimTrial | null): void {
       const isAimLeft = aimOffsetCm < 0;
       const aimPlacement = isAimLeft ? 'left' : 'right';
       const pacePlacement = getPacePlacement(read.result, aimPlacement);
-      const labels: ArLabel[] = [
-        {
-          text: format.aim(aimOffsetCm),
-          color: colors.aim,
-          position: labelPoints.aim,
-          placement: aimPlacement,
-        },
-      ];
+      const labels: ArLabel[] = [];
       if (pacePlacement !== null) {
         labels.push({
           text: t('read.pace'),
@@ -65,6 +58,13 @@ export function useReadLabels(aimTrial: AimTrial | null): void {
           placement: isAimLeft ? 'right' : 'left',
         });
       }
+      // Last, so that it is on top where a narrow screen moves it onto another label.
+      labels.push({
+        text: format.aim(aimOffsetCm),
+        color: colors.aim,
+        position: labelPoints.aim,
+        placement: aimPlacement,
+      });
       return labels;
     }, [aimTrial, format, labelPoints, read, t])
   );

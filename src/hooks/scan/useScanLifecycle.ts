@@ -15,7 +15,7 @@ export function useScanLifecycle(mode: SessionMode): Scan {
   const state = useSyncExternalStore(controller.subscribe, controller.getState);
   const isMotionReduced = useReducedMotion();
 
-  useEffect(() => controller.setBallAnimated(!isMotionReduced), [controller, isMotionReduced]);
+  useEffect(() => controller.setAnimated(!isMotionReduced), [controller, isMotionReduced]);
 
   useFocusEffect(
     useCallback(() => {

@@ -5,12 +5,17 @@ import type { Markers } from '~/core/detection/types';
 import { buildGuessPathMesh } from '~/core/overlay/buildGuessPathMesh';
 import { buildHeatmapMesh } from '~/core/overlay/buildHeatmapMesh';
 import { buildMarkersMesh } from '~/core/overlay/buildMarkersMesh';
-import { buildReadLayers } from '~/core/overlay/buildReadLayers';
+import { buildReadLayers, type ReadLayers } from '~/core/overlay/buildReadLayers';
 import { buildUnscannedCorridorMesh } from '~/core/overlay/buildUnscannedCorridorMesh';
+import { clipMesh } from '~/core/overlay/clipMesh';
 import type { HeatmapMode } from '~/core/overlay/types';
 import type { AimTrial, PuttRead } from '~/core/putt/types';
 import { getPlacedMarkers } from '~/core/scan/scanState';
 import type { SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
+
+/** A new line draws from the ball in this many frames, one per interval. */
+const REVEAL_FRAME_COUNT = 10;
+const REVEAL_INTERVAL_MS = 33;
 
 export interface HeatmapOptions {
   readonly mode: HeatmapMode;
@@ -27,7 +32,7 @@ export interface OverlayContent {
   readonly readGrid: TerrainGrid | null;
   readonly read: PuttRead | null;
   readonly aimTrial: AimTrial | null;
-  readonly isBallAnimated: boolean;
+  readonly isAnimated: boolean;
 }
 
 export const EMPTY_OVERLAY_CONTENT: OverlayContent = {
@@ -38,13 +43,14 @@ export const EMPTY_OVERLAY_CONTENT: OverlayContent = {
   readGrid: null,
   read: null,
   aimTrial: null,
-  isBallAnimated: false,
+  isAnimated: false,
 };
 
 /** Builds the meshes for an `OverlayContent`, and uploads only the layers whose inputs changed. */
 export class OverlayPresenter {
   private content = EMPTY_OVERLAY_CONTENT;
   private isBuildingHeatmap = false;
+  private revealTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
     private readonly arScene: ArScene,
@@ -59,7 +65,7 @@ export class OverlayPresenter {
 
     if (hasChanged('surface', 'markers')) this.presentMarkers();
     if (hasChanged('surface', 'markers', 'isCorridorShown')) this.presentCorridor();
-    if (hasChanged('read', 'aimTrial', 'isBallAnimated')) this.presentRead();
+    if (hasChanged('read', 'aimTrial', 'isAnimated')) this.presentRead(previous.read === null);
     if (hasChanged('surface', 'heatmap')) this.presentHeatmap().catch(console.error);
   }
 
@@ -80,14 +86,33 @@ export class OverlayPresenter {
     this.arScene.setLayer('unscannedCorridor', mesh && { mesh });
   }
 
-  private presentRead(): void {
-    const { readGrid, read, aimTrial, isBallAnimated } = this.content;
+  private presentRead(isNewLine: boolean): void {
+    const { readGrid, read, aimTrial, isAnimated } = this.content;
     const layers = readGrid && read && buildReadLayers(readGrid, read);
     const guessMesh = readGrid && read && aimTrial && buildGuessPathMesh(readGrid, aimTrial);
-    this.arScene.setLayer('margin', layers && layers.margin);
-    this.arScene.setLayer('read', layers && layers.read);
-    this.arScene.setLayer('rollingBall', layers && isBallAnimated ? layers.rollingBall : null);
+    clearTimeout(this.revealTimer);
+    if (read && layers) {
+      this.revealLine(read, layers, isNewLine && isAnimated ? 1 : REVEAL_FRAME_COUNT);
+    } else {
+      this.arScene.setLayer('margin', null);
+      this.arScene.setLayer('read', null);
+    }
+    this.arScene.setLayer('rollingBall', layers && isAnimated ? layers.rollingBall : null);
     this.arScene.setLayer('guessPath', guessMesh && { mesh: guessMesh });
+  }
+
+  /** Shows frame `frameNumber` of the line's reveal, and schedules the next one. */
+  private revealLine(read: PuttRead, layers: ReadLayers, frameNumber: number): void {
+    const isComplete = frameNumber === REVEAL_FRAME_COUNT;
+    const radiusM = (read.result.distanceM * frameNumber) / REVEAL_FRAME_COUNT;
+    for (const name of ['margin', 'read'] as const) {
+      const { mesh } = layers[name];
+      this.arScene.setLayer(name, { mesh: isComplete ? mesh : clipMesh(mesh, read.ball, radiusM) });
+    }
+    if (!isComplete) {
+      const showNextFrame = (): void => this.revealLine(read, layers, frameNumber + 1);
+      this.revealTimer = setTimeout(showNextFrame, REVEAL_INTERVAL_MS);
+    }
   }
 
   /** One build runs at a time; content that arrives meanwhile is built next. */

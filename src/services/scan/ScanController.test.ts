@@ -198,9 +198,20 @@ describe('a computed read', () => {
     expect(arScene.layers.has('read')).toBe(false);
   });
 
+  test('draws from the ball until the line is whole', async () => {
+    const { controller, scanner, arScene } = await startScan();
+    const setLayer = jest.spyOn(arScene, 'setLayer');
+    scanner.emitCompleteScan();
+    await runPendingWork(controller.compute(10));
+    const indexCounts = setLayer.mock.calls
+      .filter(([name, layer]) => name === 'read' && layer !== null)
+      .map(([, layer]) => layer.mesh.indices.length);
+    expect(indexCounts[0]).toBeLessThan(indexCounts.at(-1) / 2);
+  });
+
   test('has no rolling ball when animation is off', async () => {
     const { controller, arScene } = await computeRead();
-    controller.setBallAnimated(false);
+    controller.setAnimated(false);
     expect(arScene.layers.has('rollingBall')).toBe(false);
   });
 });

@@ -36,7 +36,7 @@ export class ScanController {
   private tracker = EMPTY_MARKER_TRACKER;
   private heatmap: HeatmapOptions | null = null;
   private aimTrial: AimTrial | null = null;
-  private isBallAnimated = true;
+  private isAnimated = true;
 
   readonly getState = this.store.getState;
   readonly subscribe = this.store.subscribe;
@@ -170,8 +170,8 @@ export class ScanController {
     this.applyState();
   }
 
-  setBallAnimated(isBallAnimated: boolean): void {
-    this.isBallAnimated = isBallAnimated;
+  setAnimated(isAnimated: boolean): void {
+    this.isAnimated = isAnimated;
     this.applyState();
   }
 
@@ -225,7 +225,7 @@ export class ScanController {
       readGrid: this.readComputer.getGrid(),
       read: isRevealed ? getAnchoredRead(state) : null,
       aimTrial: this.aimTrial,
-      isBallAnimated: this.isBallAnimated,
+      isAnimated: this.isAnimated,
     });
   }
 }
