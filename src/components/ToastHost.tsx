@@ -29,7 +29,7 @@ export function ToastHost(): ReactNode {
     if (toast === null || toast.onRetry) {
       return;
     }
-    const timeoutId = setTimeout(hideToast, timeoutMs);
+    const timeoutId = setTimeout(() => hideToast(), timeoutMs);
     return () => clearTimeout(timeoutId);
   }, [toast, hideToast, timeoutMs]);
 
@@ -47,7 +47,12 @@ export function ToastHost(): ReactNode {
         <AppText role="alert" variant="label" style={styles.message}>
           {message}
         </AppText>
-        <IconButton icon="close" label={t('common.dismiss')} color="muted" onPress={hideToast} />
+        <IconButton
+          icon="close"
+          label={t('common.dismiss')}
+          color="muted"
+          onPress={() => hideToast()}
+        />
       </View>
       {onRetry && (
         <Button

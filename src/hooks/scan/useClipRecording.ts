@@ -37,7 +37,8 @@ export function useClipRecording(saveSession: () => Promise<string | null>): Cli
   function reportOutcome(outcome: ClipOutcome): void {
     if (outcome.status === 'saveFailed') {
       const onRetry = async (): Promise<void> => reportOutcome(await outcome.retry());
-      showToast({ message: t('recording.saveFailed'), tone: 'error', onRetry });
+      const key = services.createId();
+      showToast({ key, message: t('recording.saveFailed'), tone: 'error', onRetry });
     } else if (outcome.status !== 'stored') {
       showToast({ message: t(`recording.${outcome.status}`), tone: 'warning' });
     } else if (isMountedRef.current) {

@@ -37,7 +37,6 @@ export function useReadSession(computation: Computation, read: PuttRead): ReadSe
   const [renderedEntry, setRenderedEntry] = useState<Entry | null>(null);
   // A second tap can arrive before the render that follows the first, and must reuse its ids.
   const entryRef = useRef<Entry | null>(null);
-  const failedSessionIdRef = useRef<string | null>(null);
 
   function setEntry(entry: Entry): Entry {
     entryRef.current = entry;
@@ -84,19 +83,16 @@ export function useReadSession(computation: Computation, read: PuttRead): ReadSe
     try {
       await storage.sessions.save(entry.record);
     } catch {
-      failedSessionIdRef.current = sessionId;
       showToast({
+        key: sessionId,
         message: t('result.saveFailed'),
         tone: 'error',
         onRetry: () => writeEntry(entry),
       });
       return null;
     }
-    // The toast of the failed write is now wrong, and its retry would restore an older label.
-    if (failedSessionIdRef.current === sessionId) {
-      failedSessionIdRef.current = null;
-      hideToast();
-    }
+    // The toast of an earlier failed write is now wrong, and its retry would restore an older label.
+    hideToast(sessionId);
     haptics.play('success');
     if (entryRef.current?.computationId === entry.computationId) {
       setEntry({ ...entry, isSaved: true });
