@@ -2,8 +2,8 @@ import type { RgbImage } from './convertToYCbCr';
 import { drawCup } from './drawCup';
 import { drawDecal, drawTurf, getGroundIrradiance, lightGround } from './drawGround';
 import { drawShadow, drawSolid } from './drawSolid';
-import { getLuminance, processImage } from './processImage';
 import { createFrameBuffer } from './frameBuffer';
+import { getLuminance, processImage } from './processImage';
 import type { CameraResponse, Stage, View } from './stage';
 
 /** Casts a ray per sample. `noiseSeed` is a non-negative integer that selects the sensor noise. */
