@@ -33,7 +33,11 @@ async function startCapture(): Promise<() => Promise<Blob>> {
   const video = new Promise<Blob>((resolve) => {
     recorder.ondataavailable = (event) => resolve(event.data);
   });
-  recorder.start();
+  // The event follows the first encoded frame, which takes seconds on a busy machine.
+  await new Promise((resolve) => {
+    recorder.onstart = resolve;
+    recorder.start();
+  });
   return () => {
     clearInterval(intervalId);
     recorder.stop();

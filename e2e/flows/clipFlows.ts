@@ -1,5 +1,14 @@
 import { recordClip, scanAndCompute, startRecording } from './steps';
 import type { Flow } from './types';
+import type { AppPage } from '../AppPage';
+
+/** Replaces the sheet of a finished clip with a new recording. A slow run reaches the time limit. */
+async function ensureRecording(app: AppPage): Promise<void> {
+  if (await app.findControl('common.close').isVisible()) {
+    await app.press('common.close');
+    await startRecording(app);
+  }
+}
 
 export const CLIP_FLOWS: readonly Flow[] = [
   {
@@ -13,17 +22,12 @@ export const CLIP_FLOWS: readonly Flow[] = [
           await app.waitForText('clip.denied');
         },
       },
-      {
-        name: 'recording',
-        async enter(app) {
-          await app.press('common.close');
-          await startRecording(app);
-        },
-      },
+      { name: 'recording', refresh: ensureRecording },
       {
         name: 'session-clips',
         refresh: (app) => app.findControl('clip.saveToPhotos').scrollIntoViewIfNeeded(),
         async enter(app) {
+          await ensureRecording(app);
           await app.press('scan.close');
           await app.press('tabs.history', 'tab');
           await app.findSessionRow('read').click();

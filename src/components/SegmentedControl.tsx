@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.control - 2,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -107,7 +107,7 @@ export function GuessInput({ dimension, field, onEdit, inputRef }: GuessInputPro
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingVertical: spacing.md, paddingHorizontal: spacing.md },
+  card: { gap: spacing.sm, padding: spacing.md },
   invalid: { borderColor: colors.danger },
   row: {
     flexDirection: 'row',
@@ -129,5 +129,5 @@ const styles = StyleSheet.create({
     fontSize: 20,
     textAlign: 'right',
   },
-  unit: { minWidth: 30, paddingLeft: spacing.xs, paddingTop: spacing.xs },
+  unit: { minWidth: 28, paddingLeft: spacing.xs, paddingTop: spacing.xs },
 });
