@@ -1,5 +1,4 @@
-import type { CorridorProgress, ScanProgress } from './scanProgress';
-import type { ScanState } from './scanState';
+import type { CorridorProgress, ScanProgress, ScanState } from './scanState';
 import { MAX_DISTANCE_M, MIN_DISTANCE_M } from '../putt/limits';
 import type { TrackingState } from '../sensor/types';
 import { MIN_COVERAGE_PCT } from '../terrain/corridor';

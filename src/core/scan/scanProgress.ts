@@ -1,30 +1,15 @@
-import { getPlacedMarkers } from './scanState';
+import {
+  getPlacedMarkers,
+  type CorridorProgress,
+  type ScanProgress,
+  type WalkAdvice,
+} from './scanState';
 import type { Markers } from '../detection/types';
 import { createPuttFrame, toLineOffset } from '../geometry/ground';
 import type { GroundPoint } from '../geometry/types';
 import { isSteepTerrain } from '../putt/limits';
 import { computeCoveragePct, fitCorridorPlane } from '../terrain/corridor';
 import type { SurfaceEstimate } from '../terrain/types';
-
-/** The walk that would reduce the aim's uncertainty most. */
-export type WalkAdvice = 'walkToHole' | 'walkBack';
-
-export interface CorridorProgress {
-  readonly distanceM: number;
-  readonly coveragePct: number;
-  readonly isSteepTerrain: boolean;
-  readonly isConsistent: boolean;
-  /** Null once the corridor was seen from both ends. */
-  readonly advice: WalkAdvice | null;
-}
-
-/** The few numbers of a surface estimate that the HUD shows. */
-export interface ScanProgress {
-  readonly isSettled: boolean;
-  readonly isAreaLimitReached: boolean;
-  /** Null until both markers are placed. */
-  readonly corridor: CorridorProgress | null;
-}
 
 /** A bias fixed to the camera cancels where the ground was seen from opposite headings. */
 const SUFFICIENT_VIEW_SHARE = 0.7;

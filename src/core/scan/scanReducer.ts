@@ -1,5 +1,9 @@
-import type { ScanProgress } from './scanProgress';
-import { INITIAL_SCAN_STATE, type Computation, type ScanState } from './scanState';
+import {
+  INITIAL_SCAN_STATE,
+  type Computation,
+  type ScanProgress,
+  type ScanState,
+} from './scanState';
 import type { MarkerKind, Markers } from '../detection/types';
 import type { TrackingState } from '../sensor/types';
 

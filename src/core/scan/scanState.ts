@@ -1,8 +1,27 @@
-import type { ScanProgress } from './scanProgress';
 import type { Marker, MarkerKind, Markers } from '../detection/types';
 import type { Vector3 } from '../geometry/types';
 import type { PuttRead, ReadOutcome } from '../putt/types';
 import type { TrackingState } from '../sensor/types';
+
+/** The walk that would reduce the aim's uncertainty most. */
+export type WalkAdvice = 'walkToHole' | 'walkBack';
+
+export interface CorridorProgress {
+  readonly distanceM: number;
+  readonly coveragePct: number;
+  readonly isSteepTerrain: boolean;
+  readonly isConsistent: boolean;
+  /** Null once the corridor was seen from both ends. */
+  readonly advice: WalkAdvice | null;
+}
+
+/** The few numbers of a surface estimate that the HUD shows. */
+export interface ScanProgress {
+  readonly isSettled: boolean;
+  readonly isAreaLimitReached: boolean;
+  /** Null until both markers are placed. */
+  readonly corridor: CorridorProgress | null;
+}
 
 export type PlacedMarkers = Readonly<Record<MarkerKind, Marker>>;
 
