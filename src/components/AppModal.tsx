@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -17,6 +17,8 @@ interface AppModalProps {
 
 export function AppModal({ isVisible, position, onClose, children }: AppModalProps): ReactNode {
   const isSliding = !useReducedMotion() && position === 'bottom';
+  // The library measures the window once, which leaves a gap in the scrim after a resize.
+  const { width, height } = useWindowDimensions();
   return (
     <Modal
       isVisible={isVisible}
@@ -30,6 +32,8 @@ export function AppModal({ isVisible, position, onClose, children }: AppModalPro
       customBackdrop={
         <Pressable aria-hidden focusable={false} onPress={onClose} style={styles.scrim} />
       }
+      deviceWidth={width}
+      deviceHeight={height}
       statusBarTranslucent
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}

@@ -1,8 +1,12 @@
-import { openSync, type Font } from 'fontkit';
+import type * as Fontkit from 'fontkit';
 
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from './languages';
 import { translations } from './translations';
 import { getTypography, WORDMARK_FONT_FAMILY } from './typography';
+
+// fontkit is an ES module that uses `import.meta`, which Node's loader supports and Jest's does not.
+const nodeRequire = process.getBuiltinModule('node:module').createRequire(__filename);
+const { openSync }: typeof Fontkit = nodeRequire('fontkit');
 
 const FONT_PACKAGES: Record<string, string> = {
   BeVietnamPro: 'be-vietnam-pro',
@@ -15,7 +19,7 @@ function findMissingGlyphs(fontFamily: string, text: string): string[] {
   const [name, weight] = fontFamily.split('_');
   const font = openSync(
     require.resolve(`@expo-google-fonts/${FONT_PACKAGES[name]}/${weight}/${fontFamily}.ttf`)
-  ) as Font;
+  ) as Fontkit.Font;
   return [...new Set(text)].filter(
     (character) => !font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0)
   );
