@@ -1,10 +1,11 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 
+import { createPhotoSearch } from './createPhotoSearch';
 import { convertToYCbCr } from '../simulation/color/convertToYCbCr';
 import { getErrorMessage } from '../tools/command';
 
-import { createPhotoSearch, findCandidates } from '~/core/detection/image/findCandidates';
+import { findCandidates } from '~/core/detection/image/findCandidates';
 import type { MarkerKind } from '~/core/detection/types';
 import { runSteps } from '~/core/steps';
 

@@ -1,8 +1,8 @@
 import type { Example } from './renderExample';
 import type { Label } from './trainingScene';
+import { createPhotoSearch } from '../photos/createPhotoSearch';
 
 import { describeOutline } from '~/core/detection/image/describeOutline';
-import { createPhotoSearch } from '~/core/detection/image/findCandidates';
 import { findOutlines } from '~/core/detection/image/findOutlines';
 import { buildPyramid } from '~/core/detection/image/pyramid';
 import type { Outline } from '~/core/detection/image/traceOutline';

@@ -1,8 +1,9 @@
 import { getGroundDepthM, visitPixels, type FrameBuffer } from './frameBuffer';
 import type { Decal, Light, Rgb, Stage } from './stage';
-import { getTexel, getTextures, sampleNoise, smoothStep, toFactor } from './textures';
+import { getTexel, getTextures, sampleNoise, toFactor } from './textures';
 
 import type { GroundPoint } from '~/core/geometry/types';
+import { smoothstep } from '~/core/statistics';
 
 /** Large patches of turf are this many times the size of its mottles. */
 const PATCH_SCALE = 5.3;
@@ -16,7 +17,7 @@ export function getSunShare({ light, turf }: Stage, x: number, z: number): numbe
   }
   const u = x / light.shadeSizeM + turf.textureOffset;
   const canopy = sampleNoise(getTextures().noise, u, z / light.shadeSizeM);
-  return smoothStep(0.5 + SHADE_EDGE_SHARPNESS * (canopy + 2.5 * (0.5 - light.shadeShare)));
+  return smoothstep(0, 1, 0.5 + SHADE_EDGE_SHARPNESS * (canopy + 2.5 * (0.5 - light.shadeShare)));
 }
 
 /** The light on level, open ground. */
@@ -48,7 +49,7 @@ export function drawTurf(buffer: FrameBuffer, stage: Stage): void {
     const factor = toFactor(
       turf.bladeContrast * bladeVisibility * bladeBrightness[texel] +
         turf.mottleContrast * (mottle + 0.6 * patch) +
-        stripeContrast * (smoothStep(0.5 + STRIPE_EDGE_SHARPNESS * stripeWave) - 0.5)
+        stripeContrast * (smoothstep(0, 1, 0.5 + STRIPE_EDGE_SHARPNESS * stripeWave) - 0.5)
     );
     const dryness = Math.min(1, Math.max(0, turf.dryness * (1 + patch + 0.5 * mottle)));
     const dryShare = dryness + bladeVisibility * (Number(bladeRank[texel] < dryness) - dryness);
@@ -101,7 +102,7 @@ export function drawDecal(buffer: FrameBuffer, decal: Decal, position: GroundPoi
     const columnChange = getRadius(pixel % view.width > 0 ? pixel - 1 : pixel + 1) - radius;
     const rowChange = getRadius(pixel + (pixel >= view.width ? -view.width : view.width)) - radius;
     const edgeWidth = 2 * decal.softness + Math.abs(columnChange) + Math.abs(rowChange);
-    const opacity = smoothStep(0.5 + (1 - shapedRadius) / edgeWidth);
+    const opacity = smoothstep(0, 1, 0.5 + (1 - shapedRadius) / edgeWidth);
     if (typeof paint === 'number') {
       lightShares[pixel] *= 1 + opacity * (paint - 1);
       return;

@@ -1,9 +1,10 @@
 import { getGroundIrradiance, getSunShare } from './drawGround';
 import { getGroundDepthM, visitPixels, visitSamples, type FrameBuffer } from './frameBuffer';
 import type { Solid, Stage } from './stage';
-import { getTexel, getTextures, sampleNoise, smoothStep, toFactor } from './textures';
+import { getTexel, getTextures, sampleNoise, toFactor } from './textures';
 
 import type { GroundPoint, Vector3 } from '~/core/geometry/types';
+import { smoothstep } from '~/core/statistics';
 
 /** A solid in world coordinates. `axes` maps an offset from `center` onto the unit sphere. */
 interface Ellipsoid {
@@ -76,9 +77,9 @@ export function drawShadow(
     const distanceSquared = a * a + b * b + c * c;
     const towardSun = Math.min(0, a * sunA + b * sunB + c * sunC);
     const clearanceSquared = distanceSquared - (towardSun * towardSun) / sunSquared;
-    sunShares[pixel] *= smoothStep(0.5 + (clearanceSquared - 1) / (2 * PENUMBRA_FRACTION));
+    sunShares[pixel] *= smoothstep(0, 1, 0.5 + (clearanceSquared - 1) / (2 * PENUMBRA_FRACTION));
     lightShares[pixel] *=
-      1 - CONTACT_SHADE * smoothStep(1 - (distanceSquared - 1) / CONTACT_REACH ** 2);
+      1 - CONTACT_SHADE * smoothstep(0, 1, 1 - (distanceSquared - 1) / CONTACT_REACH ** 2);
   });
 }
 
@@ -136,7 +137,7 @@ export function drawSolid(
     const viewCosine = -(normalX * rayX + normalY * rayY + normalZ * rayZ) / normalLength;
     const halfCosine = (sunCosine + viewCosine) / Math.sqrt(2 - 2 * dot(sun, rayX, rayY, rayZ));
     const highlight =
-      solid.gloss * smoothStep((halfCosine - HIGHLIGHT_COSINE) / (1 - HIGHLIGHT_COSINE));
+      solid.gloss * smoothstep(0, 1, (halfCosine - HIGHLIGHT_COSINE) / (1 - HIGHLIGHT_COSINE));
     const skyShare = 0.5 + (0.5 * normalY) / normalLength;
     const sunFactor = sunShare * Math.max(0, sunCosine);
     const mottle = sampleNoise(

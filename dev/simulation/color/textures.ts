@@ -1,5 +1,7 @@
 import { createRandom } from '../random';
 
+import { smoothstep } from '~/core/statistics';
+
 /** Both textures are square and repeat. */
 const SIZE = 512;
 const MASK = SIZE - 1;
@@ -54,21 +56,17 @@ export function getTexel(u: number, v: number): number {
 export function sampleNoise(noise: Float32Array, u: number, v: number): number {
   const column = Math.floor(u);
   const row = Math.floor(v);
-  const weightU = smoothStep(u - column);
+  const weightU = smoothstep(0, 1, u - column);
   const left = column & MASK;
   const right = (column + 1) & MASK;
   const top = (row & MASK) * SIZE;
   const bottom = ((row + 1) & MASK) * SIZE;
   const upper = noise[top + left] + weightU * (noise[top + right] - noise[top + left]);
   const lower = noise[bottom + left] + weightU * (noise[bottom + right] - noise[bottom + left]);
-  return upper + smoothStep(v - row) * (lower - upper);
+  return upper + smoothstep(0, 1, v - row) * (lower - upper);
 }
 
 /** Rises smoothly from 0 at `value` 0 to 1 at `value` 1. */
-export function smoothStep(value: number): number {
-  return value <= 0 ? 0 : value >= 1 ? 1 : value * value * (3 - 2 * value);
-}
-
 /** A positive factor that is close to exp(`value`) near 0, and cheaper. */
 export function toFactor(value: number): number {
   return value > 0 ? 1 + value : 1 / (1 - value + value * value);

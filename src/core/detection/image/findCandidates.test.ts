@@ -1,5 +1,6 @@
-import { createPhotoSearch, findCandidates } from './findCandidates';
+import { findCandidates } from './findCandidates';
 import type { Candidate } from './types';
+import { createPhotoSearch } from '../../../../dev/photos/createPhotoSearch';
 import { convertToYCbCr } from '../../../../dev/simulation/color/convertToYCbCr';
 import { createPerson } from '../../../../dev/simulation/color/distractors';
 import {
