@@ -29,11 +29,6 @@ const MAX_SEED_COUNT = 5;
 const CENTER_PREFERENCE = 8;
 /** A blob stands out most at the pyramid level on which it has this radius in cells. */
 const SEED_RADIUS_CELLS = 1.4;
-/**
- * The classifier learned from scenes crowded with balls and cups. A scan sweeps over far more
- * leaves and divots for each of them, so the odds of a candidate are lower by about this factor.
- */
-const SCAN_PRIOR_RATIO = 0.3;
 
 /** Finds the balls and holes around the crosshair, which is the centre of the colour image. */
 export function* detectObjects(
@@ -62,7 +57,10 @@ export function* detectObjects(
       locateObject(frame, intrinsics, rangeBias, kind, ellipse) !== null,
   });
 
-  const candidates = imageCandidates.map((candidate) => applyEvidence(candidate, SCAN_PRIOR_RATIO));
+  const candidates = imageCandidates.flatMap((candidate) => {
+    const location = locateObject(frame, intrinsics, rangeBias, candidate.kind, candidate.ellipse);
+    return location ? [applyEvidence({ ...candidate, ...location }, location.sizeLikelihood)] : [];
+  });
 
   function getCrosshairOffset({ ellipse }: Candidate): number {
     return Math.hypot(ellipse.x - area.x, ellipse.y - area.y) / intrinsics.fx;
@@ -70,11 +68,10 @@ export function* detectObjects(
   const nearCandidates = candidates
     .filter((candidate) => getCrosshairOffset(candidate) <= CROSSHAIR_RADIUS_TAN)
     .sort((first, second) => getCrosshairOffset(first) - getCrosshairOffset(second));
-  return candidates.flatMap((candidate) => {
-    const { kind, ellipse, confidence } = candidate;
-    const location = locateObject(frame, intrinsics, rangeBias, kind, ellipse);
+  return candidates.map((candidate) => {
+    const { kind, position, positionSdM, confidence } = candidate;
     const isNearCrosshair = candidate === selectTarget(nearCandidates, kind);
-    return location ? [{ ...location, kind, confidence, isNearCrosshair, crosshairPoint }] : [];
+    return { kind, position, positionSdM, confidence, isNearCrosshair, crosshairPoint };
   });
 }
 

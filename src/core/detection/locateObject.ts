@@ -1,6 +1,7 @@
 import { getExtent, type Ellipse } from './image/ellipse';
 import { getViewDirection, getWorldRay, measureLocalGround } from './localGround';
 import { RADIUS_M } from './objectRadii';
+import { computeSizeLikelihood } from './sizeLikelihood';
 import type { MarkerKind } from './types';
 import type { Vector3 } from '../geometry/types';
 import type { CameraIntrinsics, SensorFrame } from '../sensor/types';
@@ -9,16 +10,13 @@ import type { BiasEstimate } from '../terrain/calibration';
 export interface ObjectLocation {
   readonly position: Vector3;
   readonly positionSdM: number;
+  /** How well the outline's size fits its kind at that depth: above 0, up to 1. */
+  readonly sizeLikelihood: number;
 }
 
 /** The outline's centre is this far above the ground. */
 const CENTER_HEIGHT_M: Record<MarkerKind, number> = { ball: RADIUS_M.ball, hole: 0 };
 
-/** An outline may differ from its expected radius by this fraction plus the blur of an edge. */
-const SIZE_TOLERANCE = 0.2;
-const BLUR_PX = 0.8;
-/** A slope tilts the cup, grass hides its near rim, and a flagstick widens its far rim. */
-const FORESHORTENING_TOLERANCE = 0.17;
 /** A 10% slope spreads the lattice's heights by about this much per metre of range. */
 const MAX_SPREAD_PER_RANGE = 0.025;
 /** What is higher than a ball by more than this sensor error stands on the green, like a leg. */
@@ -57,16 +55,16 @@ export function locateObject(
 
   const expectedRadiusPx = (intrinsics.fx * RADIUS_M[kind]) / depthM;
   const upAngleRad = getUpAngleRad(pose);
-  const width = getExtent(ellipse, upAngleRad + Math.PI / 2) / expectedRadiusPx;
-  const height = getExtent(ellipse, upAngleRad) / expectedRadiusPx;
-  const blur = BLUR_PX / expectedRadiusPx;
-  const hasExpectedSize =
-    Math.abs(width - 1) <= SIZE_TOLERANCE + blur &&
-    (kind === 'ball' || Math.abs(height - width * sinElevation) <= FORESHORTENING_TOLERANCE + blur);
+  const size = {
+    width: getExtent(ellipse, upAngleRad + Math.PI / 2) / expectedRadiusPx,
+    height: getExtent(ellipse, upAngleRad) / expectedRadiusPx,
+    pixelSize: 1 / expectedRadiusPx,
+  };
+  const sizeLikelihood = computeSizeLikelihood(kind, size, sinElevation);
   const isOnGround =
     ground.spreadM <= MAX_SPREAD_PER_RANGE * rangeM &&
     ground.centerElevationM <= 2 * RADIUS_M.ball + MAX_ELEVATION_ERROR_PER_RANGE * rangeM;
-  if (!hasExpectedSize || !isOnGround) {
+  if (sizeLikelihood === 0 || !isOnGround) {
     return null;
   }
   const heightSdM = rangeM * Math.sqrt(rangeBias.variance + NOISE_SD_PER_RANGE ** 2);
@@ -77,5 +75,6 @@ export function locateObject(
       (heightSdM * Math.hypot(ray.x, ray.z)) / -ray.y,
       NOISE_SD_PER_RANGE * dropM
     ),
+    sizeLikelihood,
   };
 }

@@ -130,6 +130,11 @@ describe('refinement', () => {
     expect(seeAgain(0.03, 0.006)).toEqual(createPoint(0.03));
   });
 
+  test('one close view outweighs five far ones', () => {
+    const detection = createDetection({ position: createPoint(0.03), positionSdM: 0.004 });
+    expect(trackFrames(1, [detection], placed).markers.ball?.position.x).toBeGreaterThan(0.02);
+  });
+
   test('a view from as far away leaves it', () => {
     expect(seeAgain(0.03, 0.015)).toEqual(createPoint(0));
   });

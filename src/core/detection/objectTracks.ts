@@ -17,6 +17,8 @@ const MAX_CROSSHAIR_DRIFT_M = 0.38;
 export interface ObjectTrack {
   readonly kind: MarkerKind;
   readonly position: Vector3;
+  /** The sum of the inverse variances of the detections in `position`. */
+  readonly positionWeight: number;
   /** Of the latest detection. Infinite when that gives none, or is uncertain. */
   readonly positionSdM: number;
   readonly detectedFrameCount: number;
@@ -73,6 +75,7 @@ function createTrack({ kind, position }: Detection): ObjectTrack {
   return {
     kind,
     position,
+    positionWeight: 0,
     positionSdM: Infinity,
     detectedFrameCount: 0,
     missedFrameCount: 0,
@@ -88,13 +91,18 @@ function addDetection(track: ObjectTrack, detection: Detection): ObjectTrack {
   const isRunRestarted = track.missedFrameCount > 0;
   const isUncertain = isNearCrosshair && (!isConfident || isRunRestarted);
   const heldFrameCount = isCrosshairHeld(track, detection) ? track.confidentFrameCount : 0;
-  const detectedFrameCount = track.detectedFrameCount + 1;
-  const weight = 1 / Math.min(detectedFrameCount, POSITION_WINDOW_FRAME_COUNT);
+  // Depth errors grow with range, so one close view outweighs several far ones.
+  const weight = (detection.positionSdM ?? 1) ** -2;
+  const positionWeight = Math.min(
+    track.positionWeight + weight,
+    POSITION_WINDOW_FRAME_COUNT * weight
+  );
   return {
     kind: track.kind,
-    position: interpolatePoint(track.position, detection.position, weight),
+    position: interpolatePoint(track.position, detection.position, weight / positionWeight),
+    positionWeight,
     positionSdM: isConfident ? (detection.positionSdM ?? Infinity) : Infinity,
-    detectedFrameCount,
+    detectedFrameCount: track.detectedFrameCount + 1,
     missedFrameCount: 0,
     confidentFrameCount: isConfident && isNearCrosshair ? heldFrameCount + 1 : 0,
     heldPoint: heldFrameCount > 0 ? track.heldPoint : detection.crosshairPoint,
