@@ -104,6 +104,15 @@ export class AppPage {
     await mouse.up();
   }
 
+  async swipeLeft(row: Locator): Promise<void> {
+    const { mouse } = this.page;
+    await row.hover();
+    const { x = 0, y = 0, height = 0 } = (await row.boundingBox()) ?? {};
+    await mouse.down();
+    await mouse.move(x, y + height / 2, { steps: 8 });
+    await mouse.up();
+  }
+
   tap(point: Point): Promise<void> {
     return this.page.mouse.click(...this.toPixels(point));
   }

@@ -2,8 +2,8 @@ import { recordClip, scanAndCompute, startRecording } from './steps';
 import type { Flow } from './types';
 import type { AppPage } from '../AppPage';
 
-/** Replaces the sheet of a finished clip with a new recording. A slow run reaches the time limit. */
-async function ensureRecording(app: AppPage): Promise<void> {
+/** Starts a new recording when a slow run has reached the time limit of the last one. */
+async function resumeRecording(app: AppPage): Promise<void> {
   if (await app.findControl('common.close').isVisible()) {
     await app.press('common.close');
     await startRecording(app);
@@ -22,17 +22,26 @@ export const CLIP_FLOWS: readonly Flow[] = [
           await app.waitForText('clip.denied');
         },
       },
-      { name: 'recording', refresh: ensureRecording },
       {
         name: 'session-clips',
         refresh: (app) => app.findControl('clip.saveToPhotos').scrollIntoViewIfNeeded(),
         async enter(app) {
-          await ensureRecording(app);
+          await app.press('common.close');
           await app.press('scan.close');
           await app.press('tabs.history', 'tab');
           await app.findSessionRow('read').click();
           await app.waitForText('clip.title');
         },
+      },
+    ],
+  },
+  {
+    scenario: 'default',
+    steps: [
+      {
+        name: 'recording',
+        enter: (app) => scanAndCompute(app).then(() => startRecording(app)),
+        refresh: resumeRecording,
       },
     ],
   },

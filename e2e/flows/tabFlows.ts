@@ -44,7 +44,7 @@ export const TAB_FLOWS: readonly Flow[] = [
           await app.press('common.cancel');
           await app.press('common.back');
           await app.waitUntilDrawn();
-          await app.drag([0.8, 0.38], [0.3, 0.38]);
+          await app.swipeLeft(app.findSessionRow('read'));
         },
       },
       createTabStep('progress', 'tabs.progress'),
