@@ -29,6 +29,11 @@ const MAX_SEED_COUNT = 5;
 const CENTER_PREFERENCE = 8;
 /** A blob stands out most at the pyramid level on which it has this radius in cells. */
 const SEED_RADIUS_CELLS = 1.4;
+/**
+ * The classifier learned from scenes crowded with cups. A scan passes more divots and leaves for
+ * each cup, which lowers its odds by about this factor. Few things of a ball's size are spheres.
+ */
+const SCAN_PRIOR_RATIO: Record<MarkerKind, number> = { ball: 1, hole: 0.5 };
 
 /** Finds the balls and holes around the crosshair, which is the centre of the colour image. */
 export function* detectObjects(
@@ -58,8 +63,13 @@ export function* detectObjects(
   });
 
   const candidates = imageCandidates.flatMap((candidate) => {
-    const location = locateObject(frame, intrinsics, rangeBias, candidate.kind, candidate.ellipse);
-    return location ? [applyEvidence({ ...candidate, ...location }, location.sizeLikelihood)] : [];
+    const { kind, ellipse } = candidate;
+    const location = locateObject(frame, intrinsics, rangeBias, kind, ellipse);
+    if (!location) {
+      return [];
+    }
+    const likelihoodRatio = SCAN_PRIOR_RATIO[kind] * location.sizeLikelihood;
+    return [applyEvidence({ ...candidate, ...location }, likelihoodRatio)];
   });
 
   function getCrosshairOffset({ ellipse }: Candidate): number {

@@ -15,9 +15,9 @@ const BALL_WIDTH_TOLERANCE = 0.2;
 /** A worn or painted rim widens a cup's outline, but nothing makes the opening narrower. */
 const MIN_HOLE_WIDTH = 0.8;
 const MAX_HOLE_WIDTH = 1.35;
-const HOLE_WIDTH_SD = 0.07;
+const HOLE_WIDTH_SD = 0.1;
 /** A slope tilts the cup, grass hides its near rim, and a flagstick widens its far rim. */
-const FORESHORTENING_SD = 0.12;
+const FORESHORTENING_SD = 0.07;
 const MAX_FORESHORTENING_ERROR = 0.17;
 
 /**
