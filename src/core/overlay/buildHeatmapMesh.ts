@@ -10,7 +10,7 @@ import type { Steps } from '../steps';
 import type { TerrainGrid } from '../terrain/types';
 
 /** The real ball and cup must show through, so that the golfer can point at them. */
-const FILL_ALPHA = 0.5;
+const FILL_ALPHA = 0.6;
 /** A smaller range is within the scan's error, and is not stretched over all colours. */
 const MIN_ELEVATION_RANGE_M = 0.03;
 

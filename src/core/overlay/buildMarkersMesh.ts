@@ -1,7 +1,7 @@
 import { MeshBuilder } from './MeshBuilder';
-import { OUTLINE_COLOR, parseHexColor, type Rgb } from './color';
+import { OUTLINE_COLOR, parseHexColor } from './color';
 import { overlayPalette } from './palette';
-import { addRingWall, addSolid, type SolidSection } from './solids';
+import { addRingWall } from './solids';
 import {
   addRing,
   createGlowProfile,
@@ -11,7 +11,6 @@ import {
 } from './strokes';
 import type { OverlayMesh } from './types';
 import type { Marker, Markers } from '../detection/types';
-import { BALL_DIAMETER_M, HOLE_DIAMETER_M } from '../dimensions';
 import { getGroundDistanceM } from '../geometry/ground';
 import { drapePoints } from '../putt/sampleSurface';
 import type { TerrainGrid } from '../terrain/types';
@@ -22,9 +21,6 @@ const PLACED_PROFILE = createGlowProfile(PLACED_COLOR);
 const UNCERTAIN_PROFILE = createOutlinedProfile(UNCERTAIN_COLOR);
 /** Separates a placed ring from the heatmap's cyan. */
 const SHADOW_PROFILE = createSoftProfile(OUTLINE_COLOR, 0.3);
-/** Stand for the ball and the cup, which the heatmap tints. */
-const BALL_DISC = createDisc(BALL_DIAMETER_M / 2, parseHexColor(overlayPalette.ball));
-const HOLE_DISC = createDisc(HOLE_DIAMETER_M / 2, OUTLINE_COLOR);
 /** A hole without a ball is sized for this distance, about that at which it is detected. */
 const DEFAULT_VIEW_DISTANCE_M = 3;
 /** A ring sized for a longer putt would fill the screen of a golfer who stands at the hole. */
@@ -37,10 +33,10 @@ export function buildMarkersMesh(grid: TerrainGrid | null, { ball, hole }: Marke
     const distanceM = ball
       ? Math.min(getGroundDistanceM(ball.position, hole.position), MAX_VIEW_DISTANCE_M)
       : DEFAULT_VIEW_DISTANCE_M;
-    addMarker(builder, grid, hole, HOLE_DISC, distanceM);
+    addMarker(builder, grid, hole, distanceM);
   }
   if (ball) {
-    addMarker(builder, grid, ball, BALL_DISC, 0);
+    addMarker(builder, grid, ball, 0);
   }
   return builder.build();
 }
@@ -49,7 +45,6 @@ function addMarker(
   builder: MeshBuilder,
   grid: TerrainGrid | null,
   { position, isPlaced }: Marker,
-  disc: readonly SolidSection[],
   distanceFromBallM: number
 ): void {
   const unitM = getLineWidthM(distanceFromBallM);
@@ -58,7 +53,6 @@ function addMarker(
   const widthM = 0.55 * unitM;
   if (isPlaced) {
     addRing(builder, center, radiusM, 3 * widthM, SHADOW_PROFILE);
-    addSolid(builder, center, disc);
   }
   addRing(builder, center, radiusM, widthM, isPlaced ? PLACED_PROFILE : UNCERTAIN_PROFILE);
   addRingWall(
@@ -68,12 +62,4 @@ function addMarker(
     distanceFromBallM,
     isPlaced ? PLACED_COLOR : UNCERTAIN_COLOR
   );
-}
-
-function createDisc(radiusM: number, color: Rgb): SolidSection[] {
-  return [
-    { heightM: 0, radiusM: 1.08 * radiusM, color, alpha: 0 },
-    { heightM: 0, radiusM: 0.92 * radiusM, color, alpha: 0.9 },
-    { heightM: 0, radiusM: 0, color, alpha: 0.9 },
-  ];
 }
