@@ -10,6 +10,7 @@ import {
 
 import { useServices } from './ServicesContext';
 
+import type { DepthScanner } from '~/services/scanner/DepthScanner';
 import type { ScannerAvailability } from '~/services/scanner/FrameSource';
 
 interface AvailabilityState {
@@ -20,13 +21,17 @@ interface AvailabilityState {
 
 const AvailabilityContext = createContext<AvailabilityState | null>(null);
 
+async function queryAvailability(scanner: DepthScanner): Promise<ScannerAvailability> {
+  return (await scanner.isSupported()) ? scanner.getAvailability() : 'noDepthSensor';
+}
+
 /** Renders `children` once the scanner has answered. */
 export function AvailabilityProvider({ children }: { readonly children: ReactNode }): ReactNode {
   const { scanner, lifecycle } = useServices();
   const [availability, setAvailability] = useState<ScannerAvailability | null>(null);
 
   const recheck = useCallback(
-    () => scanner.getAvailability().then(setAvailability, () => setAvailability('unknown')),
+    () => queryAvailability(scanner).then(setAvailability, () => setAvailability('unknown')),
     [scanner]
   );
 
