@@ -4,13 +4,18 @@ import type { GroundPoint } from '../geometry/types';
 /** Keeps the triangles whose first vertex lies within `radiusM` of `center`, seen from above. */
 export function clipMesh(mesh: OverlayMesh, center: GroundPoint, radiusM: number): OverlayMesh {
   const { positions, indices } = mesh;
-  const keptIndices: number[] = [];
-  for (let start = 0; start < indices.length; start += 3) {
-    const deltaX = positions[3 * indices[start]] - center.x;
-    const deltaZ = positions[3 * indices[start] + 2] - center.z;
+  const { x, z } = center;
+  const keptIndices = new Uint32Array(indices.length);
+  let keptCount = 0;
+  for (let start = 0, length = indices.length; start < length; start += 3) {
+    const vertex = indices[start];
+    const deltaX = positions[3 * vertex] - x;
+    const deltaZ = positions[3 * vertex + 2] - z;
     if (deltaX * deltaX + deltaZ * deltaZ <= radiusM * radiusM) {
-      keptIndices.push(indices[start], indices[start + 1], indices[start + 2]);
+      keptIndices[keptCount++] = vertex;
+      keptIndices[keptCount++] = indices[start + 1];
+      keptIndices[keptCount++] = indices[start + 2];
     }
   }
-  return { ...mesh, indices: Uint32Array.from(keptIndices) };
+  return { ...mesh, indices: keptIndices.slice(0, keptCount) };
 }

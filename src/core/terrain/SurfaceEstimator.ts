@@ -3,7 +3,7 @@ import { assessCorridor } from './assessCorridor';
 import { getScanBiasPrior, type BiasMeasurement, type SensorCalibration } from './calibration';
 import { createEmptyState, fitSurface, type SurfaceFit, type SurfaceState } from './fit/fitSurface';
 import { computeGradientVariance } from './fit/uncertainty';
-import { focusOnLine, getKeyframeBudget } from './focusOnLine';
+import { focusOnLine } from './focusOnLine';
 import type { Keyframe } from './frames/keyframe';
 import { measureBiases, selectCalibrationKeyframes } from './measureBiases';
 import { renderFit, renderFocusedFit, type RenderedFit } from './renderFit';
@@ -14,6 +14,8 @@ import type { Steps } from '../steps';
 
 /** A preview refits about the last six seconds, so that its cost does not grow with the scan. */
 const PREVIEW_KEYFRAME_COUNT = 10;
+/** About 20 s of scanning. Beyond it, the ground far from the line costs more time than it helps. */
+const MAX_UNFOCUSED_KEYFRAME_COUNT = 33;
 
 /** The newest fit of the whole scan, from which the next one starts. */
 interface Snapshot extends RenderedFit {
@@ -49,13 +51,13 @@ export class SurfaceEstimator {
   }
 
   /**
-   * Fits all keyframes together or, when there are more than `line` needs, those that saw it best.
+   * Fits all keyframes together or, in a longer scan, what the best of them saw around `line`.
    * Null before any ground was seen.
    */
   *estimateSurface(line?: GroundLine): Steps<SurfaceEstimate | null> {
     const { history, latest } = this;
     const keyframes = history?.getKeyframes() ?? [];
-    if (!history || !latest || !line || keyframes.length <= getKeyframeBudget(line)) {
+    if (!history || !latest || !line || keyframes.length <= MAX_UNFOCUSED_KEYFRAME_COUNT) {
       return yield* this.updateEstimate(Infinity);
     }
     const focused = yield* focusOnLine(

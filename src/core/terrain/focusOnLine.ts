@@ -20,7 +20,7 @@ import type { Steps } from '../steps';
 const BASE_KEYFRAME_COUNT = 25;
 const KEYFRAMES_PER_METRE = 5.5;
 /** The zone reaches this far from the line. It widens with the length, as the break does. */
-const BASE_ZONE_RADIUS_M = 1.7;
+const BASE_ZONE_RADIUS_M = 1.9;
 const ZONE_RADIUS_PER_METRE = 0.05;
 const KEYFRAMES_PER_STEP = 100;
 const ROWS_PER_STEP = 20;
@@ -32,7 +32,7 @@ export interface FocusedScan {
   readonly state: SurfaceState;
 }
 
-export function getKeyframeBudget({ ball, hole }: GroundLine): number {
+function getKeyframeBudget({ ball, hole }: GroundLine): number {
   return Math.round(BASE_KEYFRAME_COUNT + KEYFRAMES_PER_METRE * getGroundDistanceM(ball, hole));
 }
 
