@@ -33,8 +33,8 @@ function createPlatformProject(platform, testMatch) {
 }
 
 module.exports = {
-  // Whole-app tests load and render every screen, which takes minutes on a busy machine.
-  testTimeout: 300_000,
+  // Whole-app tests load and render every screen, which takes minutes while Babel's cache is cold.
+  testTimeout: 600_000,
   projects: [
     {
       ...common,
