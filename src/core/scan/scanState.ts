@@ -25,7 +25,7 @@ export interface ScanProgress {
 
 export type PlacedMarkers = Readonly<Record<MarkerKind, Marker>>;
 
-/** The answer to one press of Compute. More scanning and a new Stimp value refine it in place. */
+/** The result of Compute or of a Stimp change. More scanning refines it and keeps its `id`. */
 export interface Computation {
   readonly id: number;
   readonly markers: PlacedMarkers;

@@ -8,8 +8,8 @@ import { shouldReplaceOutcome } from '~/core/scan/refinement';
 import type { Computation, PlacedMarkers } from '~/core/scan/scanState';
 import type { SurfaceEstimate, TerrainGrid } from '~/core/terrain/types';
 
-/** A refinement refits the whole scan. Resting this many times its duration bounds its CPU share. */
-const REFINEMENT_REST_RATIO = 3;
+/** A refinement refits the surface. A delay of this many times its duration bounds its CPU share. */
+const REFINEMENT_DELAY_RATIO = 3;
 
 interface ReadInput {
   readonly surface: SurfaceEstimate;
@@ -88,7 +88,7 @@ export class ReadComputer {
     if (requestId !== this.newestRequestId) {
       return;
     }
-    this.earliestRefinementMs = Date.now() + REFINEMENT_REST_RATIO * (Date.now() - startMs);
+    this.earliestRefinementMs = Date.now() + REFINEMENT_DELAY_RATIO * (Date.now() - startMs);
     const shown = this.getRefinableComputation();
     if (solution && shown && shouldReplaceOutcome(shown.outcome, solution.outcome)) {
       const { input, outcome, labelPoints } = solution;
