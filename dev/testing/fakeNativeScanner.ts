@@ -5,7 +5,8 @@ import type {
   DepthScannerModule,
   NativeFrame,
 } from '../../modules/depth-scanner/src/DepthScannerModule';
-import { createYawTransform } from '../../modules/depth-scanner/src/matrix';
+
+import { createYawTransform } from '~/core/geometry/matrix';
 
 export const IDENTITY = createYawTransform(0, { x: 0, y: 0, z: 0 });
 

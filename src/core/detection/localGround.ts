@@ -1,3 +1,4 @@
+import { rotateVector } from '../geometry/matrix';
 import type { Vector3 } from '../geometry/types';
 import type { CameraIntrinsics, SensorFrame } from '../sensor/types';
 import { computeQuantile } from '../statistics';
@@ -33,11 +34,7 @@ export function getViewDirection(
 
 /** The world displacement per metre of depth along `direction`. */
 export function getWorldRay(pose: readonly number[], { x, y }: ViewDirection): Vector3 {
-  return {
-    x: pose[0] * x + pose[4] * y + pose[8],
-    y: pose[1] * x + pose[5] * y + pose[9],
-    z: pose[2] * x + pose[6] * y + pose[10],
-  };
+  return rotateVector(pose, { x, y, z: 1 });
 }
 
 /**

@@ -2,10 +2,10 @@ import { MeasuredCells } from './MeasuredCells';
 import { FrameTracker } from './frames/FrameTracker';
 import { createKeyframe, type GroundFrame, type Keyframe } from './frames/keyframe';
 import { appendKeyframe } from './frames/pruneKeyframes';
-import { getCameraPosition } from './frames/sampleFrame';
 import { EMPTY_BOUNDS, extendBounds, getBoundsAreaM2, getLatticeOrigin } from './lattice';
 import { SETTLED_TIME_S } from './sensorModel';
 import { getGroundDistanceM } from '../geometry/ground';
+import { getTranslation } from '../geometry/matrix';
 import type { GroundPoint } from '../geometry/types';
 import type { SensorFrame } from '../sensor/types';
 
@@ -38,7 +38,7 @@ export class ScanHistory {
   private hasUnsettledStart = false;
 
   constructor(firstFrame: SensorFrame) {
-    this.startPosition = getCameraPosition(firstFrame);
+    this.startPosition = getTranslation(firstFrame.cameraToWorld);
     this.startTimestampS = firstFrame.timestampS;
     this.cameraPosition = this.startPosition;
     this.origin = getLatticeOrigin(this.startPosition);
@@ -47,7 +47,7 @@ export class ScanHistory {
   }
 
   addFrame(frame: SensorFrame): void {
-    const { x, z } = getCameraPosition(frame);
+    const { x, z } = getTranslation(frame.cameraToWorld);
     this.cameraPosition = { x, z };
     this.elapsedS = frame.timestampS - this.startTimestampS;
     if (getGroundDistanceM(this.startPosition, this.cameraPosition) > MAX_CAMERA_DISTANCE_M) {

@@ -1,10 +1,11 @@
 import { JumpDetector } from './JumpDetector';
 import { measureRiseM } from './compareGround';
 import type { GroundFrame } from './keyframe';
-import { getCameraPosition, sampleFrame, type FrameSamples } from './sampleFrame';
+import { sampleFrame, type FrameSamples } from './sampleFrame';
 import { getMeanHeightM, selectGround, type Ground } from './selectGround';
 import { GRAVITY_TILT_SD } from '../sensorModel';
 
+import { getTranslation } from '~/core/geometry/matrix';
 import type { GroundPoint, Vector3 } from '~/core/geometry/types';
 import type { SensorFrame } from '~/core/sensor/types';
 
@@ -52,7 +53,7 @@ export class FrameTracker {
   /** Null when the frame shows no ground. Timestamps must increase. */
   trackFrame(frame: SensorFrame): TrackedFrame | null {
     const timeS = frame.timestampS - this.startTimestampS;
-    const intervalS = this.trackPose(getCameraPosition(frame), timeS);
+    const intervalS = this.trackPose(getTranslation(frame.cameraToWorld), timeS);
     const samples = sampleFrame(frame, this.frameCount++);
     const previous = this.previousGround;
     const trustedGround = previous && this.hasStandingView ? previous.ground : null;

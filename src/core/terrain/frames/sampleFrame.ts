@@ -1,5 +1,6 @@
 import { DEPTH_NOISE_ANGLE_RAD, DEPTH_NOISE_SD } from '../sensorModel';
 
+import { getTranslation } from '~/core/geometry/matrix';
 import type { Vector3 } from '~/core/geometry/types';
 import type { SensorFrame } from '~/core/sensor/types';
 
@@ -25,10 +26,6 @@ export interface FrameSamples {
   readonly rangesM: Float32Array;
   /** Inverse variance of the sample's height in 1/m², shared among correlated samples. */
   readonly weights: Float32Array;
-}
-
-export function getCameraPosition({ cameraToWorld }: SensorFrame): Vector3 {
-  return { x: cameraToWorld[12], y: cameraToWorld[13], z: cameraToWorld[14] };
 }
 
 /** Successive values of `frameIndex` shift the grid, so that every pixel is sampled in turn. */
@@ -72,6 +69,6 @@ export function sampleFrame(frame: SensorFrame, frameIndex: number): FrameSample
       }
     }
   }
-  const camera = getCameraPosition(frame);
+  const camera = getTranslation(frame.cameraToWorld);
   return { columnCount, rowCount, camera, offsetsX, offsetsY, offsetsZ, rangesM, weights };
 }

@@ -1,4 +1,4 @@
-import type { Vector3 } from '~/core/geometry/types';
+import type { Vector3 } from './types';
 
 /** A 4x4 matrix, column-major. */
 export type Matrix4 = readonly number[];
